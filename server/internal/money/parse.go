@@ -65,7 +65,7 @@ func parseNumber(number string) (int, error) {
 		if units+decimals == "" || len(units) > maxUnitDigitCount {
 			break
 		}
-		return strconv.Atoi(units+(decimals + "00")[:2])
+		return strconv.Atoi(units + (decimals + "00")[:2])
 	}
 	return 0, ErrAmountInvalid
 }

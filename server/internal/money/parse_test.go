@@ -14,8 +14,8 @@ import (
 
 type amountCase struct {
 	Input     string `json:"input"`
-	StepCents int  `json:"stepCents"`
-	Cents     int  `json:"cents"`
+	StepCents int    `json:"stepCents"`
+	Cents     int    `json:"cents"`
 	Error     string `json:"error"`
 }
 

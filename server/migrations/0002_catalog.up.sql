@@ -1,0 +1,72 @@
+CREATE TYPE participation_fee_status AS ENUM ('due', 'waived', 'prepaid');
+CREATE TYPE item_status AS ENUM ('registered', 'labeled', 'sold', 'withdrawn');
+CREATE TYPE pickup_status AS ENUM ('returned', 'donated', 'missing');
+
+-- Removes case and accents, so that a search for "mutze" finds "Mütze".
+CREATE FUNCTION fold_text(input text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+  SELECT replace(lower(regexp_replace(normalize(input, NFD), '[\u0300-\u036f]', '', 'g')), 'ß', 'ss')
+$$;
+
+-- Deleted vendors and items stay as tombstones, for the devices' catalogs and for sales that are
+-- still offline. In both tables, version is the bazaar's version at the row's last change.
+CREATE TABLE vendors (
+  id                       uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  bazaar_id                uuid NOT NULL REFERENCES bazaars ON DELETE CASCADE,
+  number                   integer NOT NULL CHECK (number BETWEEN 1 AND 9999),
+  name                     text NOT NULL,
+  phone                    text NOT NULL DEFAULT '',
+  email                    text NOT NULL DEFAULT '',
+  payout_note              text NOT NULL DEFAULT '',
+  iban                     text NOT NULL DEFAULT '',
+  -- NULL means the bazaar's commission.
+  commission_basis_points  integer CHECK (commission_basis_points BETWEEN 0 AND 5000),
+  participation_fee_status participation_fee_status NOT NULL DEFAULT 'due',
+  is_placeholder           boolean NOT NULL DEFAULT false,
+  -- The highest item number issued so far, and the highest one issued by earlier bazaars whose
+  -- items were carried over.
+  last_item_no             integer NOT NULL DEFAULT 0,
+  last_inherited_item_no   integer NOT NULL DEFAULT 0,
+  -- The same person in the bazaar that this one was copied from.
+  source_vendor_id         uuid,
+  portal_token             text UNIQUE,
+  version                  bigint NOT NULL,
+  created_at               timestamptz NOT NULL DEFAULT now(),
+  deleted_at               timestamptz
+);
+-- A deleted vendor who had an item keeps the number, because printed codes contain it.
+CREATE UNIQUE INDEX vendors_number_key ON vendors (bazaar_id, number)
+  WHERE deleted_at IS NULL OR last_item_no > 0;
+CREATE INDEX ON vendors (bazaar_id, version);
+
+-- Selling an item writes to each of this table's four indexes.
+CREATE TABLE items (
+  id               uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  -- The vendor's bazaar. A second foreign key would be checked for every imported row.
+  bazaar_id        uuid NOT NULL,
+  vendor_id        uuid NOT NULL REFERENCES vendors ON DELETE CASCADE,
+  sequence         bigint GENERATED ALWAYS AS IDENTITY NOT NULL,
+  item_no          integer NOT NULL CHECK (item_no BETWEEN 1 AND 999),
+  code             text COLLATE "C" NOT NULL,
+  description      text NOT NULL CHECK (char_length(description) BETWEEN 1 AND 60),
+  size             text NOT NULL DEFAULT '',
+  search_text      text GENERATED ALWAYS AS (fold_text(code || ' ' || description || ' ' || size)) STORED NOT NULL,
+  price_cents      integer NOT NULL CHECK (price_cents BETWEEN 10 AND 999999 AND price_cents % 10 = 0),
+  status           item_status NOT NULL DEFAULT 'registered',
+  -- Whether undoing a withdrawal returns the item to labeled.
+  was_labeled      boolean NOT NULL DEFAULT false,
+  -- Carried over from an earlier bazaar, which charged the label fee.
+  is_carried       boolean NOT NULL DEFAULT false,
+  pickup_status    pickup_status,
+  -- sold_at and sold_register_id repeat the sale's values, which saves a catalog download one
+  -- lookup per sold item.
+  sale_id          uuid,
+  sold_at          timestamptz,
+  sold_register_id uuid,
+  version          bigint NOT NULL,
+  updated_at       timestamptz NOT NULL DEFAULT now(),
+  deleted_at       timestamptz,
+  UNIQUE (vendor_id, item_no)
+);
+CREATE INDEX ON items (bazaar_id, sequence);
+CREATE INDEX ON items (bazaar_id, version, id);
