@@ -2424,7 +2424,7 @@ components:
         nextCursor: { type: string, nullable: true }
     DisputeReason:
       type: string
-      enum: [already_sold, withdrawn, deleted, vendor_deleted]
+      enum: [already_sold, withdrawn, deleted, vendor_deleted, carried_over, sold_in_next_bazaar]
     DisputedLine:
       description: >-
         `otherSale` is the sale that owns an already sold item.
