@@ -529,7 +529,7 @@ paths:
         All or nothing. A dry run reports bad rows with status 200; otherwise they give 422
         `import_rows_invalid` with `rows`. 413 `body_too_large`; 422 `file_unreadable`,
         `file_too_large`, `file_has_too_many_rows`, `file_has_no_rows`, `file_header_missing`,
-        `file_column_missing`, `file_column_ambiguous`.
+        `file_column_missing`, `file_column_ambiguous`, `file_sheet_ambiguous`.
       parameters:
         - $ref: '#/components/parameters/ImportId'
         - $ref: '#/components/parameters/DryRun'
@@ -806,7 +806,7 @@ paths:
       tags: [catalog]
       summary: Download the vendors and items that changed after a version
       description: >-
-        In id order, with tombstones; 5,000 items a page by default. After the last page, store the
+        In order of change, with tombstones; 5,000 items a page by default. After the last page, store the
         first page's `version` as the next `sinceVersion`.
       parameters:
         - { name: sinceVersion, in: query, schema: { type: integer, format: int64, minimum: 0 } }
@@ -1459,6 +1459,7 @@ components:
         - file_header_missing
         - file_column_missing
         - file_column_ambiguous
+        - file_sheet_ambiguous
         - import_rows_invalid
         - labels_disabled
         - label_selection_empty
