@@ -1,0 +1,40 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { useToast } from '../context/ToastContext';
+import { useServices } from '../context/ServicesContext';
+import { useApiClient } from '../hooks/useApiClient';
+import { useBazaar } from '../hooks/useBazaar';
+import type { DeviceFile } from '../services/types';
+import { downloadFile } from './files';
+import { getExport, type ExportName } from './generated';
+
+export interface ExportRequest {
+  name: ExportName;
+  /** In the user's language, without the extension. */
+  fileName: string;
+  /** Limits a report to one day, as `YYYY-MM-DD`. */
+  date?: string;
+}
+
+/** Passes the result of `loadFile` to the share sheet, and shows a failure as a toast. */
+export function useShareFile<Request>(
+  loadFile: (request: Request) => Promise<DeviceFile>,
+): UseMutationResult<void, Error, Request> {
+  const { sharing } = useServices();
+  const { showError } = useToast();
+  return useMutation({
+    mutationFn: async (request: Request) => sharing.shareFile(await loadFile(request)),
+    onError: showError,
+    meta: { isReadOnly: true },
+  });
+}
+
+export function useShareExport(): UseMutationResult<void, Error, ExportRequest> {
+  const client = useApiClient();
+  const bazaarId = useBazaar().id;
+  return useShareFile(({ name, fileName, date }: ExportRequest) =>
+    downloadFile(`${fileName}.csv`, (options) =>
+      getExport({ client, path: { bazaarId, name }, query: { date }, ...options }),
+    ),
+  );
+}

@@ -1,0 +1,42 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+interface ListPage {
+  data: unknown[];
+  nextCursor: string | null;
+}
+
+interface PagedQueryOptions<Page> {
+  queryKey: QueryKey;
+  fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<{ data: Page }>;
+  enabled?: boolean;
+}
+
+function mergePages<Page extends ListPage>({ pages }: InfiniteData<Page>): Page {
+  return pages.reduce((merged, page) => ({ ...page, data: [...merged.data, ...page.data] }));
+}
+
+/**
+ * Reads a list route page by page. The result is one page that holds all loaded rows, and it stays
+ * in place while the rows for a new `queryKey` load.
+ */
+export function usePagedQuery<Page extends ListPage>({
+  queryKey,
+  fetchPage,
+  enabled,
+}: PagedQueryOptions<Page>): UseInfiniteQueryResult<Page> {
+  return useInfiniteQuery({
+    queryKey,
+    enabled,
+    queryFn: async ({ pageParam, signal }) => (await fetchPage(pageParam, signal)).data,
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+    select: mergePages,
+  });
+}
