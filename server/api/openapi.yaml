@@ -2601,6 +2601,7 @@ components:
         - payoutCents
         - paidCents
         - outstandingCents
+        - unpaidCents
         - registerRevenueCents
       properties:
         vendorCount: { type: integer }
@@ -2614,6 +2615,9 @@ components:
         payoutCents: { type: integer }
         paidCents: { type: integer }
         outstandingCents: { type: integer }
+        unpaidCents:
+          description: The sum of the outstanding amounts above 0, which no overpayment offsets.
+          type: integer
         registerRevenueCents:
           description: The total of all completed sales now, to compare with `grossCents`.
           type: integer

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -33,6 +34,8 @@ export function usePagedQuery<Page extends ListPage>({
   return useInfiniteQuery({
     queryKey,
     enabled,
+    // Hidden screens stay mounted, and would refetch every loaded page after each live event.
+    subscribed: useIsFocused(),
     queryFn: async ({ pageParam, signal }) => (await fetchPage(pageParam, signal)).data,
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
