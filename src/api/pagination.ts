@@ -1,0 +1,20 @@
+interface Page<Entry> {
+  data: Entry[];
+  nextCursor: string | null;
+}
+
+/** The largest `limit` that a list route accepts. */
+export const MAX_PAGE_SIZE = 200;
+
+export async function fetchAllPages<Entry>(
+  fetchPage: (cursor: string | undefined) => Promise<{ data: Page<Entry> }>,
+): Promise<Entry[]> {
+  const entries: Entry[] = [];
+  let cursor: string | undefined;
+  do {
+    const { data: page } = await fetchPage(cursor);
+    entries.push(...page.data);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor !== undefined);
+  return entries;
+}

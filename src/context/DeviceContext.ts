@@ -1,0 +1,13 @@
+import { createContext, useContext } from 'react';
+
+import type { Device } from '../sync/device';
+
+export const DeviceContext = createContext<Device | null>(null);
+
+export function useDevice(): Device {
+  const device = useContext(DeviceContext);
+  if (!device) {
+    throw new Error('useDevice must be called inside DeviceProvider, after startup');
+  }
+  return device;
+}

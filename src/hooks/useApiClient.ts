@@ -1,0 +1,6 @@
+import type { ApiClient } from '../api/apiClient';
+import { useDevice } from '../context/DeviceContext';
+
+export function useApiClient(): ApiClient {
+  return useDevice().client;
+}

@@ -1,0 +1,6 @@
+import type { ErrorReporter } from './types';
+
+export const noopErrorReporter: ErrorReporter = {
+  reportError: () => undefined,
+  setUserId: () => undefined,
+};

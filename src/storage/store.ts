@@ -1,0 +1,83 @@
+import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
+import {
+  getStoredState,
+  persistReducer,
+  persistStore,
+  type PersistConfig,
+  type PersistedState,
+  type Persistor,
+} from 'redux-persist';
+
+import type { KeyValueStorage } from '../services/types';
+import { cartsSlice } from './cartsSlice';
+import { createConfirmedStorage } from './confirmedStorage';
+import { draftsSlice } from './draftsSlice';
+import { queueSlice } from './queueSlice';
+import { registersSlice } from './registersSlice';
+import { sessionSlice } from './sessionSlice';
+import { settingsSlice } from './settingsSlice';
+import { migrateState, STATE_VERSION } from './stateMigrations';
+import { syncStatusSlice } from './syncStatusSlice';
+
+const rootReducer = combineSlices(
+  sessionSlice,
+  settingsSlice,
+  draftsSlice,
+  cartsSlice,
+  queueSlice,
+  registersSlice,
+  syncStatusSlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;
+
+export interface PersistedStore {
+  store: Store<RootState>;
+  /** Resolves when the current state is in storage, and rejects when writing it fails. */
+  confirmWrite: () => Promise<void>;
+  stopPersisting: () => void;
+}
+
+/**
+ * Reads and migrates the stored state before the store exists, and rejects if either fails.
+ * Left to itself, redux-persist overwrites the stored state after a failed or slow read.
+ */
+export async function openStore(keyValueStorage: KeyValueStorage): Promise<PersistedStore> {
+  const storage = createConfirmedStorage(keyValueStorage);
+  const config: PersistConfig<RootState> = {
+    key: 'tagtill',
+    version: STATE_VERSION,
+    storage,
+    blacklist: [syncStatusSlice.name],
+    timeout: 0,
+  };
+  const storedState = await migrateState((await getStoredState(config)) as PersistedState);
+
+  const store = configureStore({
+    reducer: persistReducer<RootState>(
+      { ...config, getStoredState: () => Promise.resolve(storedState) },
+      rootReducer,
+    ),
+    // The development checks traverse the whole queue on every action.
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }),
+  });
+  const persistor = await new Promise<Persistor>((resolve) => {
+    const startedPersistor = persistStore(store, null, () => {
+      resolve(startedPersistor);
+    });
+  });
+
+  return {
+    store,
+    confirmWrite: () => {
+      // flush() calls setItem synchronously; its promise says nothing about the result.
+      void persistor.flush();
+      return storage.confirmLastWrite();
+    },
+    stopPersisting: () => {
+      persistor.pause();
+      void persistor.flush();
+    },
+  };
+}

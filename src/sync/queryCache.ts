@@ -1,0 +1,77 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
+
+import { createQueryClient, refreshQueries } from '../api/queryClient';
+import { getBazaarQueryPrefix, isPersistedQueryKey, LOCAL_QUERY_PREFIX } from '../api/queryKeys';
+import { watchRoleChanges } from '../api/roleChanges';
+import type { DeviceServices } from '../services/types';
+import type { Device } from './device';
+
+export interface QueryCache {
+  queryClient: QueryClient;
+  closeQueryCache: () => void;
+}
+
+/** Creates the React Query client, restores its saved queries, and keeps it in step with `device`. */
+export async function openQueryCache(
+  device: Device,
+  services: Pick<DeviceServices, 'keyValueStorage' | 'deviceInfo'>,
+): Promise<QueryCache> {
+  const { events, store, engine, errorReporter } = device;
+  const queryClient = createQueryClient({
+    onWriteSucceeded: engine.requestRefresh,
+    onWriteRetrying: () => {
+      events.emit('notice', 'writeRetrying');
+    },
+  });
+  const persistence: PersistQueryClientOptions = {
+    queryClient,
+    persister: createAsyncStoragePersister({ storage: services.keyValueStorage, key: 'queries' }),
+    buster: services.deviceInfo.appVersion,
+    maxAge: Infinity,
+    dehydrateOptions: {
+      // A query whose refresh failed keeps its data, which an offline start needs.
+      shouldDehydrateQuery: ({ queryKey, state }) => isPersistedQueryKey(queryKey) && state.data !== undefined,
+    },
+  };
+  try {
+    await persistQueryClientRestore(persistence);
+  } catch (error) {
+    errorReporter.reportError(error, 'queryCacheRestore');
+  }
+  const stopPersisting = persistQueryClientSubscribe(persistence);
+
+  const { user, selectedBazaar } = store.getState().session;
+  if (!user) {
+    queryClient.clear();
+  }
+  const roleWatcher = watchRoleChanges(queryClient);
+  if (selectedBazaar) {
+    roleWatcher.receiveBazaar(selectedBazaar);
+  }
+
+  events.on('bazaarReceived', roleWatcher.receiveBazaar);
+  events.on('serverDataChanged', (bazaarId) => {
+    refreshQueries(queryClient, bazaarId === null ? [] : getBazaarQueryPrefix(bazaarId));
+  });
+  events.on('localDataChanged', () => {
+    refreshQueries(queryClient, LOCAL_QUERY_PREFIX);
+  });
+  events.on('sessionEnded', () => {
+    queryClient.clear();
+  });
+
+  return {
+    queryClient,
+    closeQueryCache: () => {
+      stopPersisting();
+      roleWatcher.stopWatching();
+      queryClient.clear();
+    },
+  };
+}
