@@ -12,7 +12,14 @@ export function BrowserDateTimePicker(props: DateTimePickerProps): ReactElement 
       type="datetime-local"
       aria-label={label}
       defaultValue={format(value, "yyyy-MM-dd'T'HH:mm", { in: tz(timeZone) })}
-      style={{ colorScheme, fontFamily: 'sans-serif', fontSize: 16, padding: 12, borderRadius: 14, border: '1px solid gray' }}
+      style={{
+        colorScheme,
+        fontFamily: 'sans-serif',
+        fontSize: 16,
+        padding: 12,
+        borderRadius: 14,
+        border: '1px solid gray',
+      }}
       onChange={({ target }) => {
         if (target.value !== '') {
           onChange(new Date(parseISO(target.value, { in: tz(timeZone) }).getTime()));

@@ -38,7 +38,11 @@ export function PreviewFrame({ controls, children }: PreviewFrameProps): ReactEl
         <View role="complementary" aria-label="Preview switches" style={styles.panel}>
           <Text style={[styles.text, styles.heading]}>Preview switches</Text>
           <SwitchRow label="Offline" toggle={controls.offline} onChange={setOffline} />
-          <SwitchRow label="Camera denied" toggle={controls.cameraDenied} onChange={setCameraDenied} />
+          <SwitchRow
+            label="Camera denied"
+            toggle={controls.cameraDenied}
+            onChange={setCameraDenied}
+          />
         </View>
       )}
     </View>

@@ -11,10 +11,10 @@ import { bindWebSocket } from '../../src/services/webSocket';
 import { createBrowserCamera } from './browserCamera';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createHtmlFile, downloadToDisk, pickFile } from './browserFiles';
+import { createKeyValueTokenStore } from './keyValueTokenStore';
 import type { PreviewControls } from './previewControls';
 import { createSwitchableNetwork } from './switchableNetwork';
 
-const TOKEN_KEY = 'preview.token';
 const SOUNDS = { accepted: acceptedSound, refused: refusedSound };
 
 const keyValueStorage: KeyValueStorage = {
@@ -40,17 +40,16 @@ export function createBrowserServices(apiUrl: string, controls: PreviewControls)
       },
       controls.offline,
     ),
-    tokenStore: {
-      readToken: () => keyValueStorage.getItem(TOKEN_KEY),
-      writeToken: (token) => keyValueStorage.setItem(TOKEN_KEY, token),
-      deleteToken: () => keyValueStorage.removeItem(TOKEN_KEY),
-    },
+    tokenStore: createKeyValueTokenStore(keyValueStorage),
     keyValueStorage,
     openDatabase,
     camera: createBrowserCamera(controls),
     DateTimePicker: BrowserDateTimePicker,
     printer: { printPdf: downloadToDisk, renderPdf: createHtmlFile },
-    sharing: { shareFile: downloadToDisk, shareText: (text) => navigator.clipboard.writeText(text) },
+    sharing: {
+      shareFile: downloadToDisk,
+      shareText: (text) => navigator.clipboard.writeText(text),
+    },
     filePicker: { pickFile },
     clipboard: {
       readText: () => navigator.clipboard.readText(),

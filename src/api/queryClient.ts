@@ -22,7 +22,12 @@ export function createQueryClient(options: QueryClientOptions): QueryClient {
     defaultOptions: {
       // `always`, because the connectivity status can be wrong and must not hold a request back.
       // Collecting an unused query would also delete it from storage.
-      queries: { networkMode: 'always', gcTime: Infinity, retry: false, refetchOnWindowFocus: false },
+      queries: {
+        networkMode: 'always',
+        gcTime: Infinity,
+        retry: false,
+        refetchOnWindowFocus: false,
+      },
       mutations: {
         networkMode: 'always',
         gcTime: 0,
@@ -54,7 +59,10 @@ export function createQueryClient(options: QueryClientOptions): QueryClient {
 export function refreshQueries(queryClient: QueryClient, queryKey: QueryKey): void {
   for (const query of queryClient.getQueryCache().findAll({ queryKey, fetchStatus: 'fetching' })) {
     void Promise.allSettled([query.promise]).then(() =>
-      queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true }, { cancelRefetch: false }),
+      queryClient.invalidateQueries(
+        { queryKey: query.queryKey, exact: true },
+        { cancelRefetch: false },
+      ),
     );
   }
   void queryClient.invalidateQueries({ queryKey, fetchStatus: 'idle' });

@@ -21,7 +21,13 @@ export function watchRoleChanges(queryClient: QueryClient): RoleWatcher {
       void queryClient.cancelQueries({ queryKey }, { revert: false, silent: true });
       // `resetQueries` would return a query that was restored from storage to its restored data.
       for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
-        query.setState({ data: undefined, dataUpdatedAt: 0, error: null, status: 'pending', fetchStatus: 'idle' });
+        query.setState({
+          data: undefined,
+          dataUpdatedAt: 0,
+          error: null,
+          status: 'pending',
+          fetchStatus: 'idle',
+        });
       }
       void queryClient.refetchQueries({ queryKey, type: 'active' });
     }

@@ -16,7 +16,17 @@ export function useBazaarSelection(): BazaarSelection {
   const device = useDevice();
   return {
     selectedBazaar: useAppSelector((state) => state.session.selectedBazaar),
-    selectBazaar: useCallback((bazaar) => { selectBazaar(device, bazaar); }, [device]),
-    storeBazaar: useCallback((bazaar) => { storeBazaar(device, bazaar); }, [device]),
+    selectBazaar: useCallback(
+      (bazaar) => {
+        selectBazaar(device, bazaar);
+      },
+      [device],
+    ),
+    storeBazaar: useCallback(
+      (bazaar) => {
+        storeBazaar(device, bazaar);
+      },
+      [device],
+    ),
   };
 }

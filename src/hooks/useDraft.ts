@@ -7,16 +7,35 @@ import { useAppSelector } from './useAppSelector';
 interface DraftControl<Value> {
   draft: Value | undefined;
   saveDraft: (value: Value) => void;
+  /** Passes the currently stored draft to `update`, which can be newer than the rendered one. */
+  updateDraft: (update: (draft: Value | undefined) => Value) => void;
   clearDraft: () => void;
+}
+
+function parseDraft(json: string | undefined): unknown {
+  return json === undefined ? undefined : JSON.parse(json);
 }
 
 /** Stores unsent form input as JSON. It outlasts a restart and an expired session. */
 export function useDraft<Value>(key: string): DraftControl<Value> {
   const { store } = useDevice();
   const json = useAppSelector((state) => state.drafts.jsonByKey[key]);
-  return {
-    draft: useMemo(() => (json === undefined ? undefined : (JSON.parse(json) as Value)), [json]),
-    saveDraft: useCallback((value) => { store.dispatch(setDraft({ key, json: JSON.stringify(value) })); }, [store, key]),
-    clearDraft: useCallback(() => { store.dispatch(setDraft({ key, json: undefined })); }, [store, key]),
-  };
+  const draft = useMemo(() => parseDraft(json) as Value | undefined, [json]);
+
+  const actions = useMemo((): Omit<DraftControl<Value>, 'draft'> => {
+    function saveDraft(value: Value): void {
+      store.dispatch(setDraft({ key, json: JSON.stringify(value) }));
+    }
+    return {
+      saveDraft,
+      updateDraft: (update) => {
+        saveDraft(update(parseDraft(store.getState().drafts.jsonByKey[key]) as Value | undefined));
+      },
+      clearDraft: () => {
+        store.dispatch(setDraft({ key, json: undefined }));
+      },
+    };
+  }, [store, key]);
+
+  return { draft, ...actions };
 }

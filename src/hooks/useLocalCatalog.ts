@@ -38,8 +38,12 @@ export function useCatalogStatus(): CatalogStatus {
     queryKey: [...LOCAL_QUERY_PREFIX, 'catalogStatus', bazaarId],
     queryFn: () => isCatalogComplete(database, bazaarId),
   });
-  const canSell = useAppSelector((state) => state.registers[bazaarId]?.isSellingAcknowledged ?? false);
-  const downloadProgress = useAppSelector((state) => state.syncStatus.downloadProgress[bazaarId] ?? null);
+  const canSell = useAppSelector(
+    (state) => state.registers[bazaarId]?.isSellingAcknowledged ?? false,
+  );
+  const downloadProgress = useAppSelector(
+    (state) => state.syncStatus.downloadProgress[bazaarId] ?? null,
+  );
   return { isReady, isReadyToSellOffline: isReady && canSell, downloadProgress };
 }
 
@@ -64,7 +68,8 @@ export function useLocalItems(
       return queryItems(device.database, scope, filter, { offset, limit: PAGE_SIZE });
     },
     initialPageParam: 0,
-    getNextPageParam: (page, _pages, offset) => (page.length < PAGE_SIZE ? null : offset + PAGE_SIZE),
+    getNextPageParam: (page, _pages, offset) =>
+      page.length < PAGE_SIZE ? null : offset + PAGE_SIZE,
     select: ({ pages }) => pages.flat(),
     placeholderData: keepPreviousData,
     enabled,
@@ -79,7 +84,8 @@ export function useLocalVendors(
   const bazaarId = useBazaarId();
   return useQuery({
     queryKey: [...LOCAL_QUERY_PREFIX, 'vendors', bazaarId, search],
-    queryFn: async () => queryVendors(device.database, await readCatalogScope(device, bazaarId), search),
+    queryFn: async () =>
+      queryVendors(device.database, await readCatalogScope(device, bazaarId), search),
     placeholderData: keepPreviousData,
     enabled,
   });

@@ -28,5 +28,10 @@ export function useLocalSale(saleId: string): UseQueryResult<LocalSale | null> {
 
 export function useRetrySale(): (saleId: string) => void {
   const device = useDevice();
-  return useCallback((saleId) => { retrySale(device, saleId); }, [device]);
+  return useCallback(
+    (saleId) => {
+      retrySale(device, saleId);
+    },
+    [device],
+  );
 }

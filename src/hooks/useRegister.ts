@@ -25,7 +25,10 @@ function useSellingBlock(bazaarId: string): SellingBlock | null {
 
   // Offline, this block ends at `startsAt` with no change to the store.
   useEffect(
-    () => (sellingBlock === 'bazaarNotOpen' ? clock.startTimer(repeatCheck, START_TIME_CHECK_INTERVAL_MS) : undefined),
+    () =>
+      sellingBlock === 'bazaarNotOpen'
+        ? clock.startTimer(repeatCheck, START_TIME_CHECK_INTERVAL_MS)
+        : undefined,
     [clock, sellingBlock, checkCount],
   );
   return sellingBlock;
@@ -38,7 +41,9 @@ export function useRegister(): RegisterControl {
   return {
     ...actions,
     registerId: useAppSelector((state) => state.registers[bazaarId]?.id ?? null),
-    registerName: useAppSelector((state) => selectRegisterName(state, device.deviceInfo.suggestedName)),
+    registerName: useAppSelector((state) =>
+      selectRegisterName(state, device.deviceInfo.suggestedName),
+    ),
     sellingBlock: useSellingBlock(bazaarId),
     floatCents: useAppSelector((state) => state.registers[bazaarId]?.floatCents ?? null),
     countedCents: useAppSelector((state) => state.registers[bazaarId]?.countedCents ?? null),

@@ -1,4 +1,4 @@
-import type { ItemStatus } from '../api/generated';
+import type { ItemCounts, ItemStatus } from '../api/generated';
 import type { SqlDatabase } from '../services/types';
 import { splitSearchTerms } from './searchText';
 import type { LocalItem, LocalVendor } from './types';
@@ -83,15 +83,17 @@ export async function queryItems(
   });
 }
 
-export function queryVendors(
+export async function queryVendors(
   database: SqlDatabase,
   scope: CatalogScope,
   search: string,
 ): Promise<LocalVendor[]> {
-  return database.queryRows<LocalVendor>(
+  const rows = await database.queryRows<Omit<LocalVendor, 'itemCounts'> & ItemCounts>(
     `SELECT vendors.id, number, name,
-       count(items.id) FILTER (WHERE ${ITEM_STATUS} <> 'withdrawn') AS itemCount,
-       count(items.id) FILTER (WHERE ${ITEM_STATUS} = 'sold') AS soldCount
+       count(items.id) FILTER (WHERE ${ITEM_STATUS} = 'registered') AS registered,
+       count(items.id) FILTER (WHERE ${ITEM_STATUS} = 'labeled') AS labeled,
+       count(items.id) FILTER (WHERE ${ITEM_STATUS} = 'withdrawn') AS withdrawn,
+       count(items.id) FILTER (WHERE ${ITEM_STATUS} = 'sold') AS sold
      FROM vendors LEFT JOIN items
        ON items.bazaar_id = vendors.bazaar_id AND NOT items.is_deleted
        AND code BETWEEN printf('%04d000', number) AND printf('%04d999', number)
@@ -105,6 +107,7 @@ export function queryVendors(
       $searchTerms: JSON.stringify(splitSearchTerms(search)),
     },
   );
+  return rows.map(({ id, number, name, ...itemCounts }) => ({ id, number, name, itemCounts }));
 }
 
 export async function hasVendor(

@@ -21,7 +21,10 @@ export const queueSlice = createSlice({
     dequeueSale(queue, { payload: saleId }: PayloadAction<string>) {
       removeEntry(queue, saleId);
     },
-    setRejectionCode(queue, { payload }: PayloadAction<{ saleId: string; code: ErrorCode | null }>) {
+    setRejectionCode(
+      queue,
+      { payload }: PayloadAction<{ saleId: string; code: ErrorCode | null }>,
+    ) {
       const entry = queue.find(({ sale }) => sale.id === payload.saleId);
       if (entry) {
         entry.rejectionCode = payload.code;

@@ -8,8 +8,10 @@ export interface HistoryEntry {
   serverSale: Sale;
 }
 
-interface HistoryRow
-  extends Pick<LocalSale, 'status' | 'syncState' | 'conflictReason' | 'replacesSaleId'> {
+interface HistoryRow extends Pick<
+  LocalSale,
+  'status' | 'syncState' | 'conflictReason' | 'replacesSaleId'
+> {
   saleJson: string;
 }
 
@@ -91,7 +93,10 @@ export async function resetHistory(
     'DELETE FROM sales WHERE bazaar_id = $bazaarId AND replaces_sale_id IS NOT NULL',
     parameters,
   );
-  await database.runStatement('UPDATE sales SET version = 0 WHERE bazaar_id = $bazaarId', parameters);
+  await database.runStatement(
+    'UPDATE sales SET version = 0 WHERE bazaar_id = $bazaarId',
+    parameters,
+  );
   const rows = await database.queryRows<Pick<HistoryRow, 'saleJson'>>(
     `SELECT sale_json AS saleJson FROM sales
      WHERE bazaar_id = $bazaarId AND replaces_sale_id IS NULL ORDER BY position`,

@@ -40,7 +40,10 @@ export const syncStatusSlice = createSlice({
     setPauseReason(state, { payload }: PayloadAction<{ bazaarId: string; reason?: PauseReason }>) {
       state.pauseReasons[payload.bazaarId] = payload.reason;
     },
-    setDownloadProgress(state, { payload }: PayloadAction<{ bazaarId: string; progress?: number }>) {
+    setDownloadProgress(
+      state,
+      { payload }: PayloadAction<{ bazaarId: string; progress?: number }>,
+    ) {
       state.downloadProgress[payload.bazaarId] = payload.progress;
     },
   },

@@ -1,6 +1,7 @@
 import type {
   ConflictReason,
   ErrorCode,
+  ItemCounts,
   ItemStatus,
   SaleCreate,
   SaleStatus,
@@ -48,9 +49,7 @@ export interface LocalVendor {
   id: string;
   number: number;
   name: string;
-  /** Items that are not withdrawn. */
-  itemCount: number;
-  soldCount: number;
+  itemCounts: ItemCounts;
 }
 
 export interface LocalItem extends CartItem {

@@ -77,7 +77,11 @@ export function createCartActions(context: SyncContext, bazaarId: string): CartA
     if (status === 'sold' || status === 'withdrawn') {
       return { outcome: status, item };
     }
-    return appendLine({ vendorNumber, priceCents, item: { id, code, description, size, priceCents } });
+    return appendLine({
+      vendorNumber,
+      priceCents,
+      item: { id, code, description, size, priceCents },
+    });
   }
 
   /** The request runs outside the mutex, so that later scans and the payment do not wait for it. */

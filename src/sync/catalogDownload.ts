@@ -56,7 +56,8 @@ export async function downloadCatalog(context: SyncContext, bazaar: Bazaar): Pro
       await saveCatalogPage(database, cursor, page);
       savedItemCount += page.items.length;
       reportProgress(savedItemCount < totalItemCount ? savedItemCount / totalItemCount : 1);
-      page = page.nextCursor === null ? null : await fetchCatalogPage(context, cursor, page.nextCursor);
+      page =
+        page.nextCursor === null ? null : await fetchCatalogPage(context, cursor, page.nextCursor);
     }
     if (isWholeCatalog) {
       await deleteEarlierGenerations(database, cursor);

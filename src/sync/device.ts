@@ -12,7 +12,13 @@ import type { DeviceEvents, SyncContext } from './types';
 
 export type SyncServices = Pick<
   DeviceServices,
-  'clock' | 'network' | 'tokenStore' | 'keyValueStorage' | 'openDatabase' | 'deviceInfo' | 'errorReporter'
+  | 'clock'
+  | 'network'
+  | 'tokenStore'
+  | 'keyValueStorage'
+  | 'openDatabase'
+  | 'deviceInfo'
+  | 'errorReporter'
 >;
 
 /** The app without its screens. It has no module-level state, so one process can run several. */

@@ -26,7 +26,12 @@ export async function listLocalSales(context: SyncContext, bazaarId: string): Pr
     .reverse();
 }
 
-export async function findLocalSale(context: SyncContext, saleId: string): Promise<LocalSale | null> {
-  const entry = selectConfirmedQueue(context.store.getState()).find(({ sale }) => sale.id === saleId);
+export async function findLocalSale(
+  context: SyncContext,
+  saleId: string,
+): Promise<LocalSale | null> {
+  const entry = selectConfirmedQueue(context.store.getState()).find(
+    ({ sale }) => sale.id === saleId,
+  );
   return entry ? convertQueueEntry(entry) : findHistorySale(context.database, saleId);
 }

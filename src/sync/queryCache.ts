@@ -36,7 +36,8 @@ export async function openQueryCache(
     maxAge: Infinity,
     dehydrateOptions: {
       // A query whose refresh failed keeps its data, which an offline start needs.
-      shouldDehydrateQuery: ({ queryKey, state }) => isPersistedQueryKey(queryKey) && state.data !== undefined,
+      shouldDehydrateQuery: ({ queryKey, state }) =>
+        isPersistedQueryKey(queryKey) && state.data !== undefined,
     },
   };
   try {

@@ -47,7 +47,11 @@ export async function restoreSession(
     events.emit('sessionEnded');
     errorReporter.setUserId(null);
     try {
-      await Promise.all([tokenStore.deleteToken(), deleteAllCatalogs(database), context.confirmWrite()]);
+      await Promise.all([
+        tokenStore.deleteToken(),
+        deleteAllCatalogs(database),
+        context.confirmWrite(),
+      ]);
     } catch (error) {
       errorReporter.reportError(error, 'signOut');
     }

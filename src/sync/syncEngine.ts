@@ -110,8 +110,8 @@ export function startSyncEngine(context: SyncContext, getToken: () => string | n
     }
   });
   events.on('resyncStarted', () => {
- tasks.download.requestRun();
- });
+    tasks.download.requestRun();
+  });
   reopenLiveEvents();
   runPoll();
 

@@ -25,7 +25,11 @@ const REFRESH_INTERVAL_MS = 1000;
 export function createSyncTasks(context: SyncContext): SyncTasks {
   const { client, clock, store, events, errorReporter } = context;
 
-  function createTask(name: TaskName, minIntervalMs: number, runAttempt: () => Promise<void>): RetryingTask {
+  function createTask(
+    name: TaskName,
+    minIntervalMs: number,
+    runAttempt: () => Promise<void>,
+  ): RetryingTask {
     function handleError(error: unknown, failureCount: number): void {
       if (failureCount > 1) {
         return;
@@ -62,7 +66,9 @@ export function createSyncTasks(context: SyncContext): SyncTasks {
   return {
     saleUpload: createTask('saleUpload', 0, () => uploadNextSale(context)),
     heartbeat: createTask('heartbeat', 0, () => sendDueHeartbeats(context)),
-    bazaarRefresh: createTask('bazaarRefresh', REFRESH_INTERVAL_MS, () => refreshSelectedBazaar(context)),
+    bazaarRefresh: createTask('bazaarRefresh', REFRESH_INTERVAL_MS, () =>
+      refreshSelectedBazaar(context),
+    ),
     bazaarListRefresh: createTask('bazaarListRefresh', 0, () => refreshAllBazaars(context)),
     download: createTask('download', 0, downloadChanges),
     reachabilityCheck: createTask('reachabilityCheck', REFRESH_INTERVAL_MS, checkReachability),

@@ -46,11 +46,7 @@ export interface SyncContext extends PersistedStore {
 }
 
 export type SellingBlock =
-  | 'wrongRole'
-  | 'bazaarNotOpen'
-  | 'bazaarClosed'
-  | 'registerClosed'
-  | 'awaitingServer';
+  'wrongRole' | 'bazaarNotOpen' | 'bazaarClosed' | 'registerClosed' | 'awaitingServer';
 
 export interface BlockedResult {
   outcome: 'blocked';
@@ -58,9 +54,7 @@ export interface BlockedResult {
 }
 
 export type AddLineResult =
-  | { outcome: 'added'; line: CartLine }
-  | { outcome: 'cartFull' }
-  | BlockedResult;
+  { outcome: 'added'; line: CartLine } | { outcome: 'cartFull' } | BlockedResult;
 
 export type AddItemResult =
   | AddLineResult

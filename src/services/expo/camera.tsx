@@ -1,4 +1,9 @@
-import { Camera as ExpoCamera, CameraView, PermissionStatus, type PermissionResponse } from 'expo-camera';
+import {
+  Camera as ExpoCamera,
+  CameraView,
+  PermissionStatus,
+  type PermissionResponse,
+} from 'expo-camera';
 import type { ReactElement } from 'react';
 
 import type { Camera, CameraPermission, ViewfinderProps } from '../types';
@@ -27,6 +32,7 @@ function Viewfinder(props: ViewfinderProps): ReactElement {
 
 export const camera: Camera = {
   getPermission: async () => convertPermission(await ExpoCamera.getCameraPermissionsAsync()),
-  requestPermission: async () => convertPermission(await ExpoCamera.requestCameraPermissionsAsync()),
+  requestPermission: async () =>
+    convertPermission(await ExpoCamera.requestCameraPermissionsAsync()),
   Viewfinder,
 };

@@ -10,7 +10,10 @@ const REFUSAL_VIBRATION_MS = 400;
 
 /** The players are created at once, so that the first scan does not wait for a sound to load. */
 export function createScanFeedback(): ScanFeedback {
-  const audioModeSetup = setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+  const audioModeSetup = setAudioModeAsync({
+    playsInSilentMode: true,
+    interruptionMode: 'mixWithOthers',
+  });
   const players = {
     accepted: createAudioPlayer(acceptedSound, { keepAudioSessionActive: true }),
     refused: createAudioPlayer(refusedSound, { keepAudioSessionActive: true }),
