@@ -16,10 +16,6 @@ export function createNodeNetwork(apiUrl: string): NodeNetwork {
     const socket = new NodeWebSocket(options.url).on('error', () => undefined);
     return bindWebSocket(socket as unknown as WebSocket, options);
   };
-  // The axios build that the phone presets of Jest load has no `http` adapter.
-  const network = createSwitchableNetwork(
-    { apiUrl, httpAdapter: ['http', 'fetch'], openSocket },
-    offline,
-  );
+  const network = createSwitchableNetwork({ apiUrl, httpAdapter: 'http', openSocket }, offline);
   return { ...network, setOffline: offline.setOn };
 }

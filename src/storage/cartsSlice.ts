@@ -34,9 +34,8 @@ export const cartsSlice = createSlice({
     removeLine(state, { payload }: CartAction<{ lineId: string }>) {
       const cart = ensureCart(state, payload.bazaarId);
       const index = cart.lines.findIndex(({ id }) => id === payload.lineId);
-      const line = cart.lines[index];
-      if (line) {
-        cart.removal = { line, index };
+      if (index >= 0) {
+        cart.removal = { line: cart.lines[index], index };
         cart.lines.splice(index, 1);
       }
     },

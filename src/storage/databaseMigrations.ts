@@ -57,8 +57,9 @@ export async function migrateDatabase(database: SqlDatabase): Promise<void> {
   await database.executeScript(
     'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;',
   );
-  const [row] = await database.queryRows<{ user_version: number }>('PRAGMA user_version');
-  const storedVersion = row?.user_version ?? 0;
+  const [{ user_version: storedVersion }] = await database.queryRows<{ user_version: number }>(
+    'PRAGMA user_version',
+  );
   if (storedVersion > MIGRATIONS.length) {
     throw new Error(`user_version must be at most ${MIGRATIONS.length}, received ${storedVersion}`);
   }

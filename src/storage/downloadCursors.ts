@@ -14,14 +14,14 @@ export async function ensureDownloadCursor(
   bazaarId: string,
 ): Promise<DownloadCursor> {
   const parameters = { $bazaarId: bazaarId };
-  const [cursor] = await database.queryRows<DownloadCursor>(
+  const cursors = await database.queryRows<DownloadCursor>(
     `SELECT bazaar_id AS bazaarId, generation, catalog_version AS catalogVersion,
        history_version AS historyVersion
      FROM download_cursors WHERE bazaar_id = $bazaarId`,
     parameters,
   );
-  if (cursor) {
-    return cursor;
+  if (cursors.length > 0) {
+    return cursors[0];
   }
   await database.runStatement(
     'INSERT INTO download_cursors (bazaar_id) VALUES ($bazaarId)',

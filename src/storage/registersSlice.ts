@@ -26,15 +26,17 @@ export type RegisterChanges = Partial<
 type RegisterAction<Fields> = PayloadAction<{ bazaarId: string } & Fields>;
 
 /** This device's registers by bazaar id. */
-const initialState: Record<string, RegisterState> = {};
+const initialState: Partial<Record<string, RegisterState>> = {};
 
 export function isRegisterSelling(register: RegisterState): boolean {
   return register.isActive && !register.isClosedByUser;
 }
 
-function applyChanges(register: RegisterState, changes: RegisterChanges): void {
-  Object.assign(register, changes);
-  register.isSellingAcknowledged &&= isRegisterSelling(register);
+function applyChanges(register: RegisterState | undefined, changes: RegisterChanges): void {
+  if (register) {
+    Object.assign(register, changes);
+    register.isSellingAcknowledged &&= isRegisterSelling(register);
+  }
 }
 
 function addToSaleCount(register: RegisterState | undefined, difference: number): void {
@@ -61,10 +63,7 @@ export const registersSlice = createSlice({
       };
     },
     changeRegister(registers, { payload }: RegisterAction<{ changes: RegisterChanges }>) {
-      const register = registers[payload.bazaarId];
-      if (register) {
-        applyChanges(register, payload.changes);
-      }
+      applyChanges(registers[payload.bazaarId], payload.changes);
     },
     acknowledgeHeartbeat(registers, { payload }: RegisterAction<{ heartbeat: Heartbeat }>) {
       const register = registers[payload.bazaarId];

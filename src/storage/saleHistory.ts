@@ -64,8 +64,8 @@ export async function findHistorySale(
   database: SqlDatabase,
   saleId: string,
 ): Promise<LocalSale | null> {
-  const [sale] = await querySales(database, 'id = $saleId', { $saleId: saleId });
-  return sale ?? null;
+  const sales = await querySales(database, 'id = $saleId', { $saleId: saleId });
+  return sales.at(0) ?? null;
 }
 
 export function listSalesNewerThanCatalog(

@@ -3,13 +3,15 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Bazaar } from '../api/generated';
 import { beginSignOut, recordSale, revertSale, startSession } from './actions';
 import { setSelectedBazaar } from './sessionSlice';
-import type { PauseReason, RecordedSale } from './types';
+import type { DeviceNotice, PauseReason, RecordedSale } from './types';
 
 /** The only slice that is not persisted. */
 interface SyncStatusState {
   isOnline: boolean;
   isSigningOut: boolean;
   lastSelectedBazaar: Bazaar | null;
+  /** Not shown yet. */
+  notices: DeviceNotice[];
   /** The queued sale whose storage write is in progress. */
   unconfirmedSale: RecordedSale | null;
   /** By bazaar id. */
@@ -22,6 +24,7 @@ const initialState: SyncStatusState = {
   isOnline: true,
   isSigningOut: false,
   lastSelectedBazaar: null,
+  notices: [],
   unconfirmedSale: null,
   pauseReasons: {},
   downloadProgress: {},
@@ -33,6 +36,12 @@ export const syncStatusSlice = createSlice({
   reducers: {
     setOnline(state, { payload }: PayloadAction<boolean>) {
       state.isOnline = payload;
+    },
+    addNotice(state, { payload }: PayloadAction<DeviceNotice>) {
+      state.notices.push(payload);
+    },
+    clearNotices(state) {
+      state.notices = [];
     },
     confirmSale(state) {
       state.unconfirmedSale = null;
@@ -68,5 +77,11 @@ export const syncStatusSlice = createSlice({
   },
 });
 
-export const { setOnline, confirmSale, setPauseReason, setDownloadProgress } =
-  syncStatusSlice.actions;
+export const {
+  setOnline,
+  addNotice,
+  clearNotices,
+  confirmSale,
+  setPauseReason,
+  setDownloadProgress,
+} = syncStatusSlice.actions;

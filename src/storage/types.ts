@@ -63,3 +63,14 @@ export interface LocalItem extends CartItem {
 }
 
 export type PauseReason = 'unauthorized' | 'forbidden' | 'notFound' | 'bazaarNotOpen';
+
+/** An outcome of background work that the user is told about. */
+export type DeviceNotice =
+  | 'uploadFailed'
+  | 'uploadForbidden'
+  | 'uploadBeforeOpening'
+  | 'saleInConflict'
+  | 'saleRejected'
+  | 'sessionExpired'
+  | 'membershipEnded'
+  | 'writeRetrying';

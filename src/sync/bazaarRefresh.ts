@@ -5,7 +5,7 @@ import { fetchBazaarList } from '../api/bazaarList';
 import { getBazaar, type Bazaar } from '../api/generated';
 import { changeRegister, ensureRegister } from '../storage/registersSlice';
 import { setSelectedBazaar } from '../storage/sessionSlice';
-import { setPauseReason } from '../storage/syncStatusSlice';
+import { addNotice, setPauseReason } from '../storage/syncStatusSlice';
 import type { SyncContext } from './types';
 import { canUploadSales } from './uploadPause';
 
@@ -46,7 +46,7 @@ export function storeBazaar(context: SyncContext, bazaar: Bazaar): void {
 }
 
 export async function refreshSelectedBazaar(context: SyncContext): Promise<void> {
-  const { client, events } = context;
+  const { client, store, events } = context;
   const before = getSelectedBazaar(context);
   if (!before) {
     return;
@@ -66,7 +66,7 @@ export async function refreshSelectedBazaar(context: SyncContext): Promise<void>
     }
     if (getSelectedBazaar(context)?.id === before.id) {
       selectBazaar(context, null);
-      events.emit('notice', 'membershipEnded');
+      store.dispatch(addNotice('membershipEnded'));
       events.emit('serverDataChanged', null);
     }
   }

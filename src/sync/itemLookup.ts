@@ -39,8 +39,8 @@ export async function findCatalogItem(
   code: string,
 ): Promise<LocalItem | null> {
   const scope = await readCatalogScope(context, bazaarId);
-  const [item] = await queryItems(context.database, scope, { code }, { offset: 0, limit: 1 });
-  return item ?? null;
+  const items = await queryItems(context.database, scope, { code }, { offset: 0, limit: 1 });
+  return items.at(0) ?? null;
 }
 
 function convertServerItem(item: Item, scope: CatalogScope): LocalItem {
@@ -69,7 +69,7 @@ export async function fetchServerItem(
       query: { code },
       timeout: LOOKUP_TIMEOUT_MS,
     });
-    const [item] = page.data;
+    const item = page.data.at(0);
     return { item: item ? convertServerItem(item, scope) : null, isServerChecked: true };
   } catch (error) {
     if (error instanceof ApiError) {

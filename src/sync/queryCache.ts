@@ -10,6 +10,7 @@ import { createQueryClient, refreshQueries } from '../api/queryClient';
 import { getBazaarQueryPrefix, isPersistedQueryKey, LOCAL_QUERY_PREFIX } from '../api/queryKeys';
 import { watchRoleChanges } from '../api/roleChanges';
 import type { DeviceServices } from '../services/types';
+import { addNotice } from '../storage/syncStatusSlice';
 import type { Device } from './device';
 
 export interface QueryCache {
@@ -26,7 +27,7 @@ export async function openQueryCache(
   const queryClient = createQueryClient({
     onWriteSucceeded: engine.requestRefresh,
     onWriteRetrying: () => {
-      events.emit('notice', 'writeRetrying');
+      store.dispatch(addNotice('writeRetrying'));
     },
   });
   const persistence: PersistQueryClientOptions = {

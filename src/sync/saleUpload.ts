@@ -4,7 +4,7 @@ import { dequeueSale, setRejectionCode } from '../storage/queueSlice';
 import { saveHistoryEntries } from '../storage/saleHistory';
 import { selectConfirmedQueue } from '../storage/selectors';
 import type { RootState } from '../storage/store';
-import { setPauseReason } from '../storage/syncStatusSlice';
+import { addNotice, setPauseReason } from '../storage/syncStatusSlice';
 import type { RecordedSale } from '../storage/types';
 import type { SyncContext } from './types';
 import { getPauseReason } from './uploadPause';
@@ -43,17 +43,19 @@ async function sendSale(context: SyncContext, sale: RecordedSale): Promise<Sale>
 
 /** Keeps the sale in the queue, and makes `selectNextUpload` skip it. */
 function deferSale(context: SyncContext, sale: RecordedSale, error: ApiError): void {
-  const { store, events, errorReporter } = context;
+  const { store, errorReporter } = context;
   const reason = getPauseReason(error);
   errorReporter.reportError(error, 'saleUpload');
   if (!reason) {
     store.dispatch(setRejectionCode({ saleId: sale.id, code: error.code ?? 'validation_failed' }));
-    events.emit('notice', 'saleRejected');
+    store.dispatch(addNotice('saleRejected'));
     return;
   }
   store.dispatch(setPauseReason({ bazaarId: sale.bazaarId, reason }));
   if (reason !== 'unauthorized') {
-    events.emit('notice', reason === 'bazaarNotOpen' ? 'uploadBeforeOpening' : 'uploadForbidden');
+    store.dispatch(
+      addNotice(reason === 'bazaarNotOpen' ? 'uploadBeforeOpening' : 'uploadForbidden'),
+    );
   }
 }
 
@@ -68,7 +70,7 @@ export async function uploadNextSale(context: SyncContext): Promise<void> {
     await saveHistoryEntries(context.database, [{ recordedSale: sale, serverSale }]);
     context.store.dispatch(dequeueSale(sale.id));
     if (serverSale.status === 'completed' && serverSale.syncState === 'conflict') {
-      context.events.emit('notice', 'saleInConflict');
+      context.store.dispatch(addNotice('saleInConflict'));
     }
   } catch (error) {
     if (!(error instanceof ApiError) || isTransientError(error)) {

@@ -9,6 +9,7 @@ import {
 import type { TokenStore } from '../services/types';
 import { beginSignOut, endSession, startSession } from '../storage/actions';
 import { deleteAllCatalogs } from '../storage/catalogWrites';
+import { addNotice } from '../storage/syncStatusSlice';
 import { sendDueHeartbeats } from './heartbeat';
 import type { SyncContext } from './types';
 
@@ -88,7 +89,7 @@ export async function restoreSession(
     expireSession: () => {
       if (!store.getState().syncStatus.isSigningOut) {
         void closeSession('expired');
-        events.emit('notice', 'sessionExpired');
+        store.dispatch(addNotice('sessionExpired'));
       }
     },
   };

@@ -1,6 +1,6 @@
 import { getErrorKind } from '../api/apiError';
 import { headHealth } from '../api/generated';
-import { setOnline } from '../storage/syncStatusSlice';
+import { addNotice, setOnline } from '../storage/syncStatusSlice';
 import { refreshAllBazaars, refreshSelectedBazaar } from './bazaarRefresh';
 import { downloadCatalog } from './catalogDownload';
 import { sendDueHeartbeats } from './heartbeat';
@@ -23,7 +23,7 @@ const REFRESH_INTERVAL_MS = 1000;
 
 /** Separate tasks, so that a long download delays neither an upload nor learning of a close. */
 export function createSyncTasks(context: SyncContext): SyncTasks {
-  const { client, clock, store, events, errorReporter } = context;
+  const { client, clock, store, errorReporter } = context;
 
   function createTask(
     name: TaskName,
@@ -35,7 +35,7 @@ export function createSyncTasks(context: SyncContext): SyncTasks {
         return;
       }
       if (name === 'saleUpload') {
-        events.emit('notice', 'uploadFailed');
+        store.dispatch(addNotice('uploadFailed'));
       }
       if (name === 'saleUpload' || getErrorKind(error) !== 'network') {
         errorReporter.reportError(error, name);

@@ -7,20 +7,7 @@ import type { Clock, DeviceInfo, ErrorReporter, Network, SqlDatabase } from '../
 import type { PersistedStore } from '../storage/store';
 import type { CartLine, LocalItem } from '../storage/types';
 
-/** An outcome of background work that the user is told about. */
-export type DeviceNotice =
-  | 'uploadFailed'
-  | 'uploadForbidden'
-  | 'uploadBeforeOpening'
-  | 'saleInConflict'
-  | 'saleRejected'
-  | 'sessionExpired'
-  | 'membershipEnded'
-  | 'writeRetrying';
-
-// eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- mitt needs an implicit index signature, which an interface lacks.
 export type DeviceEvents = {
-  notice: DeviceNotice;
   bazaarReceived: Bazaar;
   /** The payload says whether this API answered the request. */
   requestSettled: boolean;
