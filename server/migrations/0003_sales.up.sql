@@ -40,6 +40,7 @@ CREATE TABLE sales (
   -- Recorded in a settled bazaar, and therefore in no final settlement's figures.
   is_after_finalization boolean NOT NULL DEFAULT false,
   replaces_sale_id      uuid REFERENCES sales,
+  replaced_by_sale_id   uuid REFERENCES sales,
   voided_at             timestamptz CHECK ((voided_at IS NOT NULL) = (status = 'voided')),
   -- total_cents minus the total_cents of the replacement.
   voided_cents          integer NOT NULL DEFAULT 0,
@@ -53,8 +54,6 @@ CREATE INDEX sales_register_index ON sales (register_id, bazaar_id, created_at, 
 CREATE INDEX sales_conflict_index ON sales (bazaar_id, arrival_version)
   WHERE conflict_reason IS NOT NULL;
 CREATE INDEX sales_voided_index ON sales (bazaar_id, voided_at) WHERE status = 'voided';
-CREATE UNIQUE INDEX sales_replacement_index ON sales (replaces_sale_id)
-  WHERE replaces_sale_id IS NOT NULL;
 
 CREATE TABLE sale_lines (
   sale_id     uuid NOT NULL REFERENCES sales,
