@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { AppText, type AppTextProps } from './AppText';
+
+/** One line that shrinks to its container, for figures and titles that must never be truncated. */
+export function FittedText(props: AppTextProps): ReactElement {
+  return <AppText numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.5} {...props} />;
+}

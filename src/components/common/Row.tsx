@@ -1,0 +1,121 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { View, type AccessibilityProps } from 'react-native';
+
+import { createStylesHook, type Tone } from '../../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IsInRowGroupContext } from './RowGroup';
+import { Tile } from './Tile';
+import { Touchable } from './Touchable';
+
+interface RowProps extends AccessibilityProps {
+  title: string;
+  caption?: string;
+  icon?: LucideIcon;
+  /** The tile's text when there is no icon: a vendor number or initials. */
+  tileText?: string | number;
+  tone?: Tone;
+  /** Replaces the tile. */
+  leading?: ReactNode;
+  amount?: string;
+  badge?: ReactNode;
+  hasChevron?: boolean;
+  /** A second control. It lies outside the pressable area, since controls cannot be nested. */
+  accessory?: ReactNode;
+  onPress?: () => void;
+  isHighlighted?: boolean;
+  isDisabled?: boolean;
+  testID?: string;
+}
+
+export function Row({
+  title,
+  caption,
+  icon,
+  tileText,
+  tone,
+  leading,
+  amount,
+  badge,
+  hasChevron = false,
+  accessory,
+  onPress,
+  isHighlighted = false,
+  isDisabled,
+  testID,
+  ...accessibilityProps
+}: RowProps): ReactElement {
+  const styles = useStyles();
+  const isInGroup = useContext(IsInRowGroupContext);
+  const hasTile = icon !== undefined || tileText !== undefined;
+  const contentStyle = [styles.content, Boolean(accessory) && styles.contentBeforeAccessory];
+
+  const content = (
+    <>
+      {hasTile ? <Tile icon={icon} text={tileText} tone={tone} /> : leading}
+      <View style={styles.texts}>
+        <AppText variant="rowTitle">{title}</AppText>
+        {Boolean(caption) && (
+          <AppText variant="caption" color="secondary">
+            {caption}
+          </AppText>
+        )}
+      </View>
+      {(amount !== undefined || Boolean(badge)) && (
+        <View style={styles.values}>
+          {amount !== undefined && <AppText variant="amount">{amount}</AppText>}
+          {badge}
+        </View>
+      )}
+      {hasChevron && <Icon icon={ChevronRight} color="secondary" />}
+    </>
+  );
+
+  return (
+    <View
+      testID={testID}
+      style={[styles.row, !isInGroup && styles.card, isHighlighted && styles.highlighted]}
+    >
+      {onPress ? (
+        <Touchable
+          onPress={onPress}
+          isDisabled={isDisabled}
+          style={contentStyle}
+          {...accessibilityProps}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={contentStyle} {...accessibilityProps}>
+          {content}
+        </View>
+      )}
+      {Boolean(accessory) && <View style={styles.accessory}>{accessory}</View>}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, tints, spacing, radii, sizes }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', overflow: 'hidden' },
+  card: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  highlighted: { borderColor: colors.accentFill, backgroundColor: tints.accent },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.mainControl,
+    padding: spacing.md,
+  },
+  contentBeforeAccessory: { paddingRight: 0 },
+  texts: { flex: 1 },
+  values: { alignItems: 'flex-end' },
+  accessory: { paddingHorizontal: spacing.xs },
+}));

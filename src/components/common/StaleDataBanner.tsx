@@ -1,0 +1,42 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorKind } from '../../api/apiError';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { getErrorMessage } from '../../i18n/errorMessage';
+import { Banner } from './Banner';
+
+/** The part of a React Query result that the shared states read. */
+export interface QueryStatus {
+  error: unknown;
+  refetch: () => Promise<unknown>;
+}
+
+/** Says why the data on screen may be outdated: the device is offline, or a refresh failed. */
+export function StaleDataBanner({ query }: { query: QueryStatus }): ReactElement | null {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+
+  if (!isOnline || getErrorKind(query.error) === 'network') {
+    return (
+      <Banner
+        tone="warning"
+        icon={WifiOff}
+        title={t('states.offline.title')}
+        message={t('states.offline.message')}
+      />
+    );
+  }
+  if (query.error) {
+    return (
+      <Banner
+        tone="error"
+        title={t('states.refreshFailed.title')}
+        message={getErrorMessage(query.error)}
+        actions={[{ label: t('actions.retry'), onPress: () => void query.refetch() }]}
+      />
+    );
+  }
+  return null;
+}

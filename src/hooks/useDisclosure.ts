@@ -1,0 +1,19 @@
+import { useCallback, useState } from 'react';
+
+interface Disclosure {
+  isOpen: boolean;
+  onOpen: () => void;
+  onClose: () => void;
+}
+
+/** Holds whether a sheet or a collapsible section is open. */
+export function useDisclosure(): Disclosure {
+  const [isOpen, setIsOpen] = useState(false);
+  const onOpen = useCallback(() => {
+    setIsOpen(true);
+  }, []);
+  const onClose = useCallback(() => {
+    setIsOpen(false);
+  }, []);
+  return { isOpen, onOpen, onClose };
+}
