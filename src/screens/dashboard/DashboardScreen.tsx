@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSummary } from '../../api/bazaars';
+import { AppButton, Banner, ErrorState, StaleDataBanner, TabScreen } from '../../components';
+import { useServices } from '../../context/ServicesContext';
+import { useBazaar } from '../../hooks/useBazaar';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { TabScreenProps } from '../../types/navigation';
+import { NextBazaarBanner } from '../bazaars/components/NextBazaarBanner';
+import { BazaarChip } from './components/BazaarChip';
+import { ClosingSteps } from './components/ClosingSteps';
+import { CountCards } from './components/CountCards';
+import { OfflineReadiness } from './components/OfflineReadiness';
+import { RevenueCard } from './components/RevenueCard';
+import { SetupChecklist } from './components/SetupChecklist';
+import { Shortcuts } from './components/Shortcuts';
+import { useMainAction } from './useMainAction';
+
+export function DashboardScreen({ navigation }: TabScreenProps<'Overview'>): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const { clock } = useServices();
+  const { formatWeekday } = useFormatter();
+  const { role, status } = useBazaar();
+  const mainAction = useMainAction();
+  const query = useSummary();
+  const summary = query.data;
+  const isOrganizer = role === 'organizer';
+  const hasClosed = status === 'closed' || status === 'settled';
+
+  return (
+    <TabScreen
+      title={t('title')}
+      // Saved figures carry the day on which they were fetched.
+      subtitle={formatWeekday(summary ? query.dataUpdatedAt : clock.now())}
+      actions={<BazaarChip />}
+      footer={mainAction && <AppButton {...mainAction} />}
+      hasGradient
+      onRefresh={query.refetch}
+    >
+      {summary && <StaleDataBanner query={query} />}
+      <NextBazaarBanner />
+      {isOrganizer && summary && summary.conflictCount > 0 && (
+        <Banner
+          tone="error"
+          title={t('conflicts.title', { count: summary.conflictCount })}
+          message={t('conflicts.message')}
+          onPress={() => {
+            navigation.navigate('Conflicts');
+          }}
+        />
+      )}
+      {isOrganizer && hasClosed && <ClosingSteps status={status} />}
+      {!summary && query.error ? (
+        <ErrorState error={query.error} onRetry={query.refetch} />
+      ) : (
+        <>
+          {isOrganizer && status === 'setup' && summary ? (
+            <SetupChecklist summary={summary} />
+          ) : (
+            <RevenueCard summary={summary} />
+          )}
+          <CountCards summary={summary} />
+        </>
+      )}
+      {isOrganizer && <Shortcuts />}
+      {role !== 'helper' && !hasClosed && <OfflineReadiness />}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QuickActions, type QuickAction } from '../../../components';
+import { useBazaar } from '../../../hooks/useBazaar';
+import { useOpenTab } from '../../../hooks/useOpenTab';
+import { getDestination } from '../../../navigation/destinations';
+
+const shortcuts = [
+  { name: 'Labels', tone: 'accent' },
+  { name: 'Settlement', tone: 'success' },
+  { name: 'Reports', tone: 'info' },
+  { name: 'Team', tone: 'warning' },
+] as const;
+
+/** The organizer's tabs that the bar groups under More. */
+export function Shortcuts(): ReactElement {
+  const { t } = useTranslation();
+  const bazaar = useBazaar();
+  const openTab = useOpenTab();
+
+  const actions = shortcuts
+    .filter(({ name }) => name !== 'Labels' || bazaar.useLabels)
+    .map(({ name, tone }): QuickAction => {
+      const { icon, labelKey } = getDestination(name, bazaar);
+      return {
+        label: t(labelKey),
+        icon,
+        tone,
+        onPress: () => {
+          openTab(name);
+        },
+      };
+    });
+
+  return <QuickActions actions={actions} />;
+}

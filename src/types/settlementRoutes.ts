@@ -1,0 +1,8 @@
+export interface SettlementTabRoutes {
+  Settlement: undefined;
+  Reports: undefined;
+}
+
+export interface SettlementStackRoutes {
+  AuditLog: undefined;
+}
