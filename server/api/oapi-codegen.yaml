@@ -11,6 +11,7 @@ compatibility:
 output-options:
   # A strict handler cannot upgrade a connection to WebSocket.
   exclude-operation-ids: [streamEvents]
+  skip-prune: true
   nullable-type: true
   name-normalizer: ToCamelCaseWithInitialisms
   type-mapping:

@@ -80,7 +80,7 @@ type fee struct{ field, value string }
 
 func listFees(bazaar dbgen.Bazaar) []fee {
 	return []fee{
-		{"commissionPct", strconv.FormatFloat(float64(bazaar.CommissionBasisPoints)/100, 'f', -1, 64)},
+		{"commissionPct", strconv.FormatFloat(money.ConvertBasisPointsToPct(bazaar.CommissionBasisPoints), 'f', -1, 64)},
 		{"labelFeeCents", strconv.Itoa(bazaar.LabelFeeCents)},
 		{"participationFeeCents", strconv.Itoa(bazaar.ParticipationFeeCents)},
 		{"payoutRoundingCents", strconv.Itoa(bazaar.PayoutRoundingCents)},

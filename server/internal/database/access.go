@@ -55,7 +55,7 @@ func (db *DB) WithBazaarLock(
 }
 
 // AcquireBazaarLock locks a bazaar until the transaction ends, raises its version and notifies the
-// listeners after the commit. A transaction that locks several bazaars does so in id order.
+// listeners after the commit. A transaction that locks several bazaars starts with the oldest.
 func (tx *Tx) AcquireBazaarLock(
 	ctx context.Context, actor authz.Actor, bazaarID uuid.UUID, permission authz.Permission,
 ) (*BazaarTx, error) {

@@ -6,16 +6,23 @@ import (
 	"strings"
 	"unicode"
 
+	"golang.org/x/text/unicode/norm"
+
 	"tagtill/server/internal/apperror"
 )
 
-// RequireLine returns value as one trimmed line, with each run of white space and control
-// characters replaced by a space. It refuses a blank value.
-func RequireLine(field, value string) (string, error) {
-	words := strings.FieldsFunc(value, func(character rune) bool {
-		return unicode.IsSpace(character) || unicode.IsControl(character)
+// NormalizeLine returns value as one trimmed line in Unicode NFC, with each run of white space,
+// zero-width spaces and control characters replaced by a space.
+func NormalizeLine(value string) string {
+	words := strings.FieldsFunc(norm.NFC.String(value), func(character rune) bool {
+		return unicode.IsSpace(character) || unicode.IsControl(character) || character == '\u200b' || character == '\ufeff'
 	})
-	return RequireText(field, strings.Join(words, " "))
+	return strings.Join(words, " ")
+}
+
+// RequireLine returns NormalizeLine(value). It refuses a blank value.
+func RequireLine(field, value string) (string, error) {
+	return RequireText(field, NormalizeLine(value))
 }
 
 // RequireText returns value without surrounding white space. It refuses a blank value.

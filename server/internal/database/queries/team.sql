@@ -52,7 +52,9 @@ UPDATE memberships SET role = @role WHERE id = @id RETURNING *;
 UPDATE memberships SET status = 'removed' WHERE id = @id;
 
 -- name: ListMemberBazaarIDs :many
-SELECT bazaar_id FROM memberships WHERE user_id = @user_id::uuid AND status = 'active' ORDER BY bazaar_id;
+SELECT bazaars.id FROM bazaars JOIN memberships ON memberships.bazaar_id = bazaars.id
+WHERE user_id = @user_id::uuid AND memberships.status = 'active'
+ORDER BY bazaars.created_at, bazaars.id;
 
 -- name: AnonymizeUserMemberships :exec
 UPDATE memberships SET status = 'removed', invited_email = '' WHERE user_id = @user_id::uuid;

@@ -1,0 +1,104 @@
+package apitest
+
+import (
+	"fmt"
+	"maps"
+	"net/http"
+	"sync"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"tagtill/server/api"
+)
+
+// Password is the password of every user from CreateUser.
+const Password = "correct horse battery"
+
+// BuildPath returns "/bazaars/<bazaarID>" followed by "/<segment>" for each segment.
+func BuildPath(bazaarID uuid.UUID, segments ...any) string {
+	path := "/bazaars/" + bazaarID.String()
+	for _, segment := range segments {
+		path += fmt.Sprintf("/%v", segment)
+	}
+	return path
+}
+
+// CreateUser registers an account with a unique address and returns its client.
+func (s *Server) CreateUser(displayName string) *Client {
+	s.t.Helper()
+	body := api.AccountCreate{Email: uuid.NewString() + "@example.org", Password: Password, DisplayName: displayName}
+	session := Decode[api.Session](s.NewClient("").Post("/auth/register", body), http.StatusCreated)
+	actor, err := s.Services.Accounts.Authenticate(s.t.Context(), session.Token)
+	require.NoError(s.t, err)
+	client := s.NewClient(session.Token)
+	client.User, client.Actor = session.User, actor
+	return client
+}
+
+// CreateBazaar creates a bazaar in setup. settings overrides the defaults, and may be nil.
+func (c *Client) CreateBazaar(settings JSON) api.Bazaar {
+	c.server.t.Helper()
+	body := JSON{"id": uuid.New(), "name": "Spring Kids Sale"}
+	maps.Copy(body, settings)
+	return Decode[api.Bazaar](c.Post("/bazaars", body), http.StatusCreated)
+}
+
+// OpenBazaar moves a bazaar from setup to open.
+func (c *Client) OpenBazaar(bazaarID uuid.UUID) api.Bazaar {
+	c.server.t.Helper()
+	return Decode[api.Bazaar](c.Post(BuildPath(bazaarID, "open"), nil), http.StatusOK)
+}
+
+// CloseBazaar moves a bazaar from open to closed.
+func (c *Client) CloseBazaar(bazaarID uuid.UUID) api.Bazaar {
+	c.server.t.Helper()
+	return Decode[api.Bazaar](c.Post(BuildPath(bazaarID, "close"), nil), http.StatusOK)
+}
+
+// InviteMember creates an invitation and returns it with its code.
+func (c *Client) InviteMember(bazaarID uuid.UUID, email string, role api.Role) api.Membership {
+	c.server.t.Helper()
+	body := api.MembershipCreate{ID: uuid.New(), InvitedEmail: email, Role: role}
+	return Decode[api.Membership](c.Post(BuildPath(bazaarID, "memberships"), body), http.StatusCreated)
+}
+
+// AddMember returns a new user, named after role, who has accepted an invitation to the bazaar.
+func (c *Client) AddMember(bazaarID uuid.UUID, role api.Role) *Client {
+	c.server.t.Helper()
+	member := c.server.CreateUser(string(role))
+	invitation := c.InviteMember(bazaarID, member.User.Email, role)
+	member.Post("/invitations/accept", JSON{"code": invitation.InvitationCode}).RequireStatus(http.StatusOK)
+	return member
+}
+
+// RaceForLock makes up to 4 requests overlap: it holds the bazaar lock until all of them wait for
+// it in PostgreSQL. The responses are in the order of requests.
+func (s *Server) RaceForLock(bazaarID uuid.UUID, requests ...func() Response) []Response {
+	s.t.Helper()
+	ctx := s.t.Context()
+	connection := s.ConnectSQL()
+	defer connection.Close(ctx)
+	tx, err := connection.Begin(ctx)
+	require.NoError(s.t, err)
+	_, err = tx.Exec(ctx, "SELECT FROM bazaars WHERE id = $1 FOR NO KEY UPDATE", bazaarID)
+	require.NoError(s.t, err)
+
+	responses := make([]Response, len(requests))
+	var group sync.WaitGroup
+	for index, sendRequest := range requests {
+		group.Go(func() { responses[index] = sendRequest() })
+	}
+	s.WaitUntil(func() bool {
+		var waiterCount int
+		err := tx.QueryRow(ctx, `
+			SELECT count(*) FROM pg_locks WHERE NOT granted AND pid IN (
+				SELECT pid FROM pg_locks JOIN pg_database ON oid = database WHERE datname = current_database()
+			)`).Scan(&waiterCount)
+		require.NoError(s.t, err)
+		return waiterCount == len(requests)
+	})
+	require.NoError(s.t, tx.Rollback(ctx))
+	group.Wait()
+	return responses
+}

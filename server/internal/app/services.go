@@ -1,0 +1,36 @@
+package app
+
+import (
+	"net/http"
+
+	"tagtill/server/internal/account"
+	"tagtill/server/internal/audit"
+	"tagtill/server/internal/bazaar"
+	"tagtill/server/internal/httpapi"
+	"tagtill/server/internal/support"
+	"tagtill/server/internal/team"
+)
+
+func (a *App) newServices() httpapi.Services {
+	var services httpapi.Services
+	services.Accounts = account.NewService(a.DB, a.outbox, a.broker, a.config.JWTSecret, a.config.BcryptCost)
+	services.Audit = audit.NewService(a.DB)
+	services.Bazaars = bazaar.NewService(a.DB)
+	services.Support = support.NewService(a.DB, a.outbox, a.config.SupportEmail)
+	services.Team = team.NewService(a.DB, a.outbox, a.config.PublicURL)
+	return services
+}
+
+func (a *App) newHandler() (http.Handler, error) {
+	router, err := httpapi.NewRouter(httpapi.Dependencies{
+		Config:   a.config,
+		Services: a.Services,
+		DB:       a.DB,
+		Broker:   a.broker,
+		Logger:   a.logger,
+	})
+	if err != nil {
+		return nil, err
+	}
+	return router, nil
+}

@@ -1,0 +1,48 @@
+// Package httpapi serves the OpenAPI contract. A handler translates its request, calls one use
+// case and translates the result; rules and role checks belong to the use case.
+package httpapi
+
+import (
+	"context"
+	"log/slog"
+
+	"tagtill/server/api"
+	"tagtill/server/internal/account"
+	"tagtill/server/internal/audit"
+	"tagtill/server/internal/bazaar"
+	"tagtill/server/internal/database"
+	"tagtill/server/internal/events"
+	"tagtill/server/internal/support"
+	"tagtill/server/internal/team"
+)
+
+// Services holds the use cases that the handlers call.
+type Services struct {
+	Accounts *account.Service
+	Audit    *audit.Service
+	Bazaars  *bazaar.Service
+	Support  *support.Service
+	Team     *team.Service
+}
+
+type handler struct {
+	// The nil interface stands in for the operations that have no handler yet.
+	api.StrictServerInterface
+	Services
+	db     *database.DB
+	broker *events.Broker
+	logger *slog.Logger
+}
+
+func (h *handler) GetHealth(context.Context, api.GetHealthRequestObject) (api.GetHealthResponseObject, error) {
+	return api.GetHealth204Response{}, nil
+}
+
+func (h *handler) HeadHealth(context.Context, api.HeadHealthRequestObject) (api.HeadHealthResponseObject, error) {
+	return api.HeadHealth204Response{}, nil
+}
+
+// GetReadiness does not check Redis, because an instance can sell without it.
+func (h *handler) GetReadiness(ctx context.Context, _ api.GetReadinessRequestObject) (api.GetReadinessResponseObject, error) {
+	return api.GetReadiness204Response{}, h.db.Ping(ctx)
+}
