@@ -1,0 +1,87 @@
+import {
+  cleanupAsync,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+  within,
+} from '@testing-library/react-native';
+
+import { App } from '../../App';
+import type { Bazaar } from '../../src/api/generated';
+import type { Clock } from '../../src/services/types';
+import type { Settings } from '../../src/storage/settingsSlice';
+import { startMemoryServer, type MemoryServer } from '../memory-server/memoryServer';
+import { createFakeServices, type FakeServices } from './fakeServices';
+import { storeSession } from './storeSession';
+
+interface RenderOptions {
+  /** The selected bazaar. Without one, the app starts at the list of bazaars. */
+  bazaar?: Bazaar;
+  settings?: Partial<Settings>;
+  isSignedIn?: boolean;
+  clock?: Clock;
+  /** Fakes that the test prepared, such as a denied camera. */
+  services?: FakeServices;
+}
+
+interface RenderedApp {
+  services: FakeServices;
+  user: ReturnType<typeof userEvent.setup>;
+}
+
+/** Gives each test of the file a new server, and returns the function that gets it. */
+export function setUpMemoryServer(): () => MemoryServer {
+  let server: MemoryServer;
+  beforeEach(async () => {
+    server = await startMemoryServer();
+  });
+  afterEach(async () => {
+    await cleanupAsync();
+    await server.stop();
+  });
+  return () => server;
+}
+
+/** Renders the whole app on what `services` has stored, and waits for its first screen. */
+export async function startApp(services: FakeServices): Promise<void> {
+  render(<App services={services} />);
+  await screen.findAllByRole('heading');
+}
+
+export async function restartApp(services: FakeServices): Promise<void> {
+  await screen.unmountAsync();
+  await startApp(services);
+}
+
+export async function renderApp(
+  server: MemoryServer,
+  { bazaar, settings, isSignedIn = true, clock, ...options }: RenderOptions = {},
+): Promise<RenderedApp> {
+  const services = options.services ?? createFakeServices({ apiUrl: server.url, clock });
+  if (isSignedIn) {
+    await storeSession(services, { ...server.seedUser(), bazaar, settings });
+  }
+  await startApp(services);
+  return { services, user: userEvent.setup() };
+}
+
+/** Opens a tab, or an entry of the More sheet, by its English label. */
+export async function openDestination(name: string): Promise<void> {
+  const moreTab = await screen.findByRole('tab', { name: 'More' });
+  const tab = screen.queryByRole('tab', { name });
+  fireEvent.press(tab ?? moreTab);
+  if (!tab) {
+    fireEvent.press(within(await screen.findByLabelText('More')).getByRole('button', { name }));
+  }
+}
+
+/** Presses the topmost enabled button of that name, so a dialog's wins over its screen's. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  const buttons = await screen.findAllByRole('button', { name, disabled: false });
+  fireEvent.press(buttons[buttons.length - 1]);
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
