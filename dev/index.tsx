@@ -11,8 +11,10 @@ import { PreviewFrame } from './stand-ins/PreviewFrame';
 // BottomSheetTextInput calls this function on blur, and react-native-web lacks it.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
+// Tests store the URL of their own server, so that one export serves any port.
+const apiUrl = localStorage.getItem('preview.apiUrl') ?? readAppConfig().apiUrl;
 const controls = createPreviewControls();
-const services = createBrowserServices(readAppConfig().apiUrl, controls);
+const services = createBrowserServices(apiUrl, controls);
 
 function Preview(): ReactElement {
   return (

@@ -4,34 +4,42 @@ import type { Clock } from '../../src/services/types';
 export interface FakeClock extends Clock {
   /** Moves the time forward, and runs the timers that fall due. */
   advanceTime: (durationMs: number) => void;
+  /** Runs the pending timers whose delay is at most `maxDelayMs`. The time stays the same. */
+  runTimers: (maxDelayMs: number) => void;
+}
+
+interface Timer {
+  dueTime: number;
+  delayMs: number;
+  callback: () => void;
 }
 
 export function createFakeClock(startTime = Date.now()): FakeClock {
-  const timers = new Set<{ dueTime: number; callback: () => void }>();
+  const timers = new Set<Timer>();
   let currentTime = startTime;
+
+  function runMatchingTimers(isDue: (timer: Timer) => boolean): void {
+    for (const timer of [...timers].filter(isDue)) {
+      // An earlier callback can have cancelled the timer.
+      if (timers.delete(timer)) {
+        timer.callback();
+      }
+    }
+  }
 
   return {
     now: () => currentTime,
     startTimer: (callback, delayMs) => {
-      const timer = { dueTime: currentTime + delayMs, callback };
+      const timer = { dueTime: currentTime + delayMs, delayMs, callback };
       timers.add(timer);
       return () => timers.delete(timer);
     },
     advanceTime: (durationMs) => {
       currentTime += durationMs;
-      for (const timer of [...timers].sort((first, second) => first.dueTime - second.dueTime)) {
-        if (timer.dueTime <= currentTime && timers.delete(timer)) {
-          timer.callback();
-        }
-      }
+      runMatchingTimers(({ dueTime }) => dueTime <= currentTime);
     },
-  };
-}
-
-/** Runs timers `factor` times faster than real time. */
-export function createScaledClock(factor: number): Clock {
-  return {
-    now: systemClock.now,
-    startTimer: (callback, delayMs) => systemClock.startTimer(callback, delayMs / factor),
+    runTimers: (maxDelayMs) => {
+      runMatchingTimers(({ delayMs }) => delayMs <= maxDelayMs);
+    },
   };
 }

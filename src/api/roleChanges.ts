@@ -6,6 +6,7 @@ import { BAZAAR_LIST_QUERY_KEY, getBazaarQueryPrefix } from './queryKeys';
 export interface RoleWatcher {
   /** Takes a bazaar record that did not come through the list query. */
   receiveBazaar: (bazaar: Bazaar) => void;
+  removeBazaar: (bazaarId: string) => void;
   stopWatching: () => void;
 }
 
@@ -57,6 +58,12 @@ export function watchRoleChanges(queryClient: QueryClient): RoleWatcher {
         }
         return bazaars?.map((listed) => (listed.id === bazaar.id ? bazaar : listed));
       });
+    },
+    removeBazaar: (bazaarId) => {
+      setRole(bazaarId, undefined);
+      queryClient.setQueryData<Bazaar[]>(BAZAAR_LIST_QUERY_KEY, (bazaars) =>
+        bazaars?.filter(({ id }) => id !== bazaarId),
+      );
     },
     stopWatching,
   };

@@ -32,7 +32,8 @@ export function createConfirmedStorage(storage: KeyValueStorage): ConfirmedStora
     ...storage,
     setItem: (key, value) => {
       latestEntry = { key, value, revision: latestEntry.revision + 1 };
-      return confirmLastWrite();
+      // After a failure, the next `setItem` or `confirmLastWrite` writes again.
+      return confirmLastWrite().catch(() => undefined);
     },
     confirmLastWrite,
   };

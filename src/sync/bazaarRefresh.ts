@@ -67,7 +67,7 @@ export async function refreshSelectedBazaar(context: SyncContext): Promise<void>
     if (getSelectedBazaar(context)?.id === before.id) {
       selectBazaar(context, null);
       store.dispatch(addNotice('membershipEnded'));
-      events.emit('serverDataChanged', null);
+      events.emit('membershipEnded', before.id);
     }
   }
 }

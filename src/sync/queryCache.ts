@@ -58,6 +58,7 @@ export async function openQueryCache(
   }
 
   events.on('bazaarReceived', roleWatcher.receiveBazaar);
+  events.on('membershipEnded', roleWatcher.removeBazaar);
   events.on('serverDataChanged', (bazaarId) => {
     refreshQueries(queryClient, bazaarId === null ? [] : getBazaarQueryPrefix(bazaarId));
   });

@@ -9,6 +9,8 @@ import type { CartLine, LocalItem } from '../storage/types';
 
 export type DeviceEvents = {
   bazaarReceived: Bazaar;
+  /** The payload is the id of a bazaar that was deleted, or that the user was removed from. */
+  membershipEnded: string;
   /** The payload says whether this API answered the request. */
   requestSettled: boolean;
   /** The payload is the id of the changed bazaar, or `null` when any data can have changed. */

@@ -1,0 +1,54 @@
+import { POLL_DELAY_MS, setUpTestRegisters } from '../../dev/testing/testRegister';
+import { storeBazaar } from './bazaarRefresh';
+
+const startRegister = setUpTestRegisters();
+
+it('finds a change through the poll when no live event announces it', async () => {
+  const register = await startRegister();
+  register.server.records.events.all.clear();
+
+  register.server.updateBazaar(register.bazaar.id, { status: 'closed' });
+  await register.waitUntil(() => register.sellingBlock, POLL_DELAY_MS);
+
+  expect(register.sellingBlock).toBe('bazaarClosed');
+});
+
+it('leaves the bazaar when the membership ends', async () => {
+  const register = await startRegister();
+
+  register.server.setRole(register.bazaar.id, null);
+  await register.waitUntil(() => register.state.session.selectedBazaar === null);
+
+  expect(register.state.syncStatus.notices).toEqual(['membershipEnded']);
+});
+
+it('lets a helper sell after becoming a cashier', async () => {
+  const register = await startRegister({ role: 'helper' });
+
+  register.server.setRole(register.bazaar.id, 'cashier');
+  await register.waitUntil(() => register.sellingBlock === null);
+
+  expect(register.serverRegister.isSelling).toBe(true);
+});
+
+it('ignores a bazaar record that is older than the stored one', async () => {
+  const register = await startRegister();
+  register.server.updateBazaar(register.bazaar.id, { status: 'closed' });
+  await register.waitUntil(() => register.sellingBlock);
+
+  storeBazaar(register.device, register.bazaar);
+
+  expect(register.sellingBlock).toBe('bazaarClosed');
+});
+
+it('is offline while the server is unreachable, although the network is connected', async () => {
+  const register = await startRegister();
+  register.server.dropRequests('*');
+  await register.sellItems();
+  await register.waitUntil(() => !register.state.syncStatus.isOnline);
+
+  register.server.clearFaults();
+  await register.waitUntilSynced(POLL_DELAY_MS);
+
+  expect(register.state.syncStatus.isOnline).toBe(true);
+});
