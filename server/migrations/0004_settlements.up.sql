@@ -36,6 +36,6 @@ CREATE TABLE settlements (
   generated_at             timestamptz NOT NULL DEFAULT now(),
   paid_at                  timestamptz CHECK ((paid_at IS NOT NULL) = (status = 'paid'))
 );
-CREATE INDEX settlements_bazaar_index ON settlements (bazaar_id, vendor_number, id);
+CREATE UNIQUE INDEX settlements_bazaar_index ON settlements (bazaar_id, vendor_number);
 
 CREATE INDEX vendors_placeholder_index ON vendors (bazaar_id, number) WHERE is_placeholder;

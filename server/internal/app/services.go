@@ -7,6 +7,8 @@ import (
 	"tagtill/server/internal/audit"
 	"tagtill/server/internal/bazaar"
 	"tagtill/server/internal/httpapi"
+	"tagtill/server/internal/sale"
+	"tagtill/server/internal/settlement"
 	"tagtill/server/internal/support"
 	"tagtill/server/internal/team"
 )
@@ -16,6 +18,8 @@ func (a *App) newServices() httpapi.Services {
 	services.Accounts = account.NewService(a.DB, a.outbox, a.broker, a.config.JWTSecret, a.config.BcryptCost)
 	services.Audit = audit.NewService(a.DB)
 	services.Bazaars = bazaar.NewService(a.DB)
+	services.Sales = sale.NewService(a.DB)
+	services.Settlements = settlement.NewService(a.DB)
 	services.Support = support.NewService(a.DB, a.outbox, a.config.SupportEmail)
 	services.Team = team.NewService(a.DB, a.outbox, a.config.PublicURL)
 	return services

@@ -12,17 +12,21 @@ import (
 	"tagtill/server/internal/bazaar"
 	"tagtill/server/internal/database"
 	"tagtill/server/internal/events"
+	"tagtill/server/internal/sale"
+	"tagtill/server/internal/settlement"
 	"tagtill/server/internal/support"
 	"tagtill/server/internal/team"
 )
 
 // Services holds the use cases that the handlers call.
 type Services struct {
-	Accounts *account.Service
-	Audit    *audit.Service
-	Bazaars  *bazaar.Service
-	Support  *support.Service
-	Team     *team.Service
+	Accounts    *account.Service
+	Audit       *audit.Service
+	Bazaars     *bazaar.Service
+	Sales       *sale.Service
+	Settlements *settlement.Service
+	Support     *support.Service
+	Team        *team.Service
 }
 
 type handler struct {

@@ -28,15 +28,9 @@ type Filter struct {
 	Payment PaymentFilter
 }
 
-// SortKey orders settlements. A deleted vendor's number can occur twice.
-type SortKey struct {
-	VendorNumber int
-	ID           uuid.UUID
-}
-
-// List is a page of settlements. Its other fields describe the whole bazaar.
+// List is a page of settlements, keyed by vendor number. Its other fields describe the whole bazaar.
 type List struct {
-	database.Page[Settlement, SortKey]
+	database.Page[Settlement, int]
 	Totals             dbgen.GetSettlementTotalsRow
 	IsOutdated         bool
 	ConflictCount      int
@@ -45,7 +39,7 @@ type List struct {
 
 // ListSettlements returns settlements by vendor number.
 func (s *Service) ListSettlements(
-	ctx context.Context, actor authz.Actor, bazaarID uuid.UUID, filter Filter, request database.PageRequest[SortKey],
+	ctx context.Context, actor authz.Actor, bazaarID uuid.UUID, filter Filter, request database.PageRequest[int],
 ) (list List, err error) {
 	err = s.withCheckedSnapshot(ctx, actor, bazaarID, authz.ManageSettlements, func(tx *database.BazaarTx) error {
 		if list.Page, err = loadSettlementPage(ctx, tx, filter, request); err != nil {
@@ -67,8 +61,8 @@ func (s *Service) ListSettlements(
 }
 
 func loadSettlementPage(
-	ctx context.Context, tx *database.BazaarTx, filter Filter, request database.PageRequest[SortKey],
-) (page database.Page[Settlement, SortKey], err error) {
+	ctx context.Context, tx *database.BazaarTx, filter Filter, request database.PageRequest[int],
+) (page database.Page[Settlement, int], err error) {
 	params := dbgen.ListSettlementsParams{
 		BazaarID:   tx.Bazaar.ID,
 		Search:     strings.TrimSpace(filter.Search),
@@ -77,7 +71,7 @@ func loadSettlementPage(
 		RowLimit:   request.RowLimit(),
 	}
 	if request.After != nil {
-		params.AfterVendorNumber, params.AfterID = request.After.VendorNumber, request.After.ID
+		params.AfterVendorNumber = *request.After
 	}
 	rows, err := tx.ListSettlements(ctx, params)
 	if err != nil {
@@ -87,7 +81,5 @@ func loadSettlementPage(
 	if err != nil {
 		return page, err
 	}
-	return database.NewPage(request, settlements, func(settlement Settlement) SortKey {
-		return SortKey{VendorNumber: settlement.VendorNumber, ID: settlement.ID}
-	}), nil
+	return database.NewPage(request, settlements, func(settlement Settlement) int { return settlement.VendorNumber }), nil
 }

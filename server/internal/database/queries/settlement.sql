@@ -99,12 +99,12 @@ WHERE id = @id
 RETURNING *;
 
 -- name: ListAllSettlements :many
-SELECT * FROM settlements WHERE bazaar_id = @bazaar_id ORDER BY vendor_number, id;
+SELECT * FROM settlements WHERE bazaar_id = @bazaar_id ORDER BY vendor_number;
 
 -- name: ListSettlements :many
 SELECT * FROM settlements
 WHERE settlements.bazaar_id = @bazaar_id
-  AND (vendor_number, id) > (@after_vendor_number::int, @after_id::uuid)
+  AND vendor_number > @after_vendor_number
   AND (NOT @only_unpaid::boolean OR outstanding_cents > 0)
   AND (NOT @only_paid::boolean OR (outstanding_cents <= 0 AND status = 'paid'))
   AND (@search::text = '' OR vendor_id IN (
@@ -112,7 +112,7 @@ WHERE settlements.bazaar_id = @bazaar_id
     WHERE vendors.bazaar_id = @bazaar_id
       AND (number::text = ltrim(@search, '0') OR strpos(fold_text(name), fold_text(@search)) > 0)
   ))
-ORDER BY vendor_number, id
+ORDER BY vendor_number
 LIMIT @row_limit::int;
 
 -- name: GetSettlement :one
