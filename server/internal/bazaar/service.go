@@ -54,25 +54,9 @@ func (s *Service) CreateBazaar(
 	ctx context.Context, actor authz.Actor, bazaarID uuid.UUID, patch SettingsPatch,
 ) (access database.Access, isCreated bool, err error) {
 	err = s.db.WithTransaction(ctx, func(tx *database.Tx) error {
-		now := time.Now().Truncate(time.Minute)
-		bazaar, err := tx.InsertBazaar(ctx, dbgen.InsertBazaarParams{ID: bazaarID, StartsAt: now, EndsAt: now, CreatedBy: actor.UserID})
-		if database.IsNoRows(err) {
-			return database.ErrUnchanged
-		}
-		if err != nil {
-			return err
-		}
-		// The default end depends on the patched start.
-		bazaar.EndsAt = time.Time{}
-		patch(&bazaar)
-		if bazaar.EndsAt.IsZero() {
-			bazaar.EndsAt = bazaar.StartsAt.Add(defaultDuration)
-		}
-		if _, err := saveSettings(ctx, tx, bazaar); err != nil {
-			return err
-		}
-		isCreated = true
-		return tx.InsertCreatorMembership(ctx, dbgen.InsertCreatorMembershipParams{BazaarID: bazaarID, UserID: actor.UserID})
+		err := InsertBazaar(ctx, tx, actor, bazaarID, patch)
+		isCreated = err == nil
+		return err
 	})
 	if err != nil {
 		return database.Access{}, false, err
@@ -82,6 +66,29 @@ func (s *Service) CreateBazaar(
 		return database.Access{}, false, apperror.Unprocessable(apperror.CodeIDReused, "id %s belongs to another bazaar", bazaarID)
 	}
 	return access, isCreated, err
+}
+
+// InsertBazaar is CreateBazaar within the caller's transaction. It returns database.ErrUnchanged if
+// bazaarID exists.
+func InsertBazaar(ctx context.Context, tx *database.Tx, actor authz.Actor, bazaarID uuid.UUID, patch SettingsPatch) error {
+	now := time.Now().Truncate(time.Minute)
+	bazaar, err := tx.InsertBazaar(ctx, dbgen.InsertBazaarParams{ID: bazaarID, StartsAt: now, EndsAt: now, CreatedBy: actor.UserID})
+	if database.IsNoRows(err) {
+		return database.ErrUnchanged
+	}
+	if err != nil {
+		return err
+	}
+	// The default end depends on the patched start.
+	bazaar.EndsAt = time.Time{}
+	patch(&bazaar)
+	if bazaar.EndsAt.IsZero() {
+		bazaar.EndsAt = bazaar.StartsAt.Add(defaultDuration)
+	}
+	if _, err := saveSettings(ctx, tx, bazaar); err != nil {
+		return err
+	}
+	return tx.InsertCreatorMembership(ctx, dbgen.InsertCreatorMembershipParams{BazaarID: bazaarID, UserID: actor.UserID})
 }
 
 // UpdateBazaar applies patch to the current settings.

@@ -50,6 +50,9 @@ func (s *Service) ReopenBazaar(ctx context.Context, actor authz.Actor, bazaarID 
 		if tx.Bazaar, err = tx.OpenBazaar(ctx, bazaarID); err != nil {
 			return err
 		}
+		if err := tx.DeleteDraftSettlements(ctx, bazaarID); err != nil {
+			return err
+		}
 		return audit.RecordEvent(ctx, tx, audit.BazaarReopened, audit.Details{})
 	})
 }
