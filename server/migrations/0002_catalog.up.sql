@@ -4,9 +4,15 @@ CREATE TYPE pickup_status AS ENUM ('returned', 'donated', 'missing');
 
 -- Removes case and accents, so that a search for "mutze" finds "Mütze".
 CREATE FUNCTION fold_text(input text) RETURNS text
-LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
-  SELECT replace(lower(regexp_replace(normalize(input, NFD), '[\u0300-\u036f]', '', 'g')), 'ß', 'ss')
-$$;
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN replace(lower(regexp_replace(normalize(input, NFD), '[\u0300-\u036f]', '', 'g')), 'ß', 'ss');
+
+-- Returns one LIKE pattern for each word of search, to match against the result of fold_text.
+CREATE FUNCTION build_search_patterns(search text) RETURNS text[]
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN string_to_array(
+  regexp_replace(regexp_replace(fold_text(search), '[\\%_]', '\\\&', 'g'), '[^ ]+', '%\&%', 'g'), ' '
+);
 
 -- Deleted vendors and items stay as tombstones, for the devices' catalogs and for sales that are
 -- still offline. In both tables, version is the bazaar's version at the row's last change.
@@ -70,3 +76,12 @@ CREATE TABLE items (
 );
 CREATE INDEX ON items (bazaar_id, sequence);
 CREATE INDEX ON items (bazaar_id, version, id);
+
+-- request_hash tells the retry of an import from another import with the same id.
+CREATE TABLE imports (
+  bazaar_id      uuid NOT NULL REFERENCES bazaars ON DELETE CASCADE,
+  id             uuid NOT NULL,
+  request_hash   bytea NOT NULL,
+  imported_count integer NOT NULL,
+  PRIMARY KEY (bazaar_id, id)
+);

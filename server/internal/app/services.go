@@ -6,7 +6,9 @@ import (
 	"tagtill/server/internal/account"
 	"tagtill/server/internal/audit"
 	"tagtill/server/internal/bazaar"
+	"tagtill/server/internal/catalog"
 	"tagtill/server/internal/httpapi"
+	"tagtill/server/internal/label"
 	"tagtill/server/internal/sale"
 	"tagtill/server/internal/settlement"
 	"tagtill/server/internal/support"
@@ -18,6 +20,8 @@ func (a *App) newServices() httpapi.Services {
 	services.Accounts = account.NewService(a.DB, a.outbox, a.broker, a.config.JWTSecret, a.config.BcryptCost)
 	services.Audit = audit.NewService(a.DB)
 	services.Bazaars = bazaar.NewService(a.DB)
+	services.Catalog = catalog.NewService(a.DB)
+	services.Labels = label.NewService(a.DB)
 	services.Sales = sale.NewService(a.DB)
 	services.Settlements = settlement.NewService(a.DB)
 	services.Support = support.NewService(a.DB, a.outbox, a.config.SupportEmail)

@@ -10,8 +10,10 @@ import (
 	"tagtill/server/internal/account"
 	"tagtill/server/internal/audit"
 	"tagtill/server/internal/bazaar"
+	"tagtill/server/internal/catalog"
 	"tagtill/server/internal/database"
 	"tagtill/server/internal/events"
+	"tagtill/server/internal/label"
 	"tagtill/server/internal/sale"
 	"tagtill/server/internal/settlement"
 	"tagtill/server/internal/support"
@@ -23,6 +25,8 @@ type Services struct {
 	Accounts    *account.Service
 	Audit       *audit.Service
 	Bazaars     *bazaar.Service
+	Catalog     *catalog.Service
+	Labels      *label.Service
 	Sales       *sale.Service
 	Settlements *settlement.Service
 	Support     *support.Service
