@@ -5,12 +5,13 @@ import { useServices } from '../context/ServicesContext';
 import { useApiClient } from '../hooks/useApiClient';
 import { useBazaar } from '../hooks/useBazaar';
 import type { DeviceFile } from '../services/types';
+import { buildFileName } from '../utils/fileName';
 import { downloadFile } from './files';
 import { getExport, type ExportName } from './generated';
 
 export interface ExportRequest {
   name: ExportName;
-  /** In the user's language, without the extension. */
+  /** In the user's language. The bazaar's name and the extension are added. */
   fileName: string;
   /** Limits a report to one day, as `YYYY-MM-DD`. */
   date?: string;
@@ -24,17 +25,19 @@ export function useShareFile<Request>(
   const { showError } = useToast();
   return useMutation({
     mutationFn: async (request: Request) => sharing.shareFile(await loadFile(request)),
-    onError: showError,
+    onError: (error) => {
+      showError(error);
+    },
     meta: { isReadOnly: true },
   });
 }
 
 export function useShareExport(): UseMutationResult<void, Error, ExportRequest> {
   const client = useApiClient();
-  const bazaarId = useBazaar().id;
+  const bazaar = useBazaar();
   return useShareFile(({ name, fileName, date }: ExportRequest) =>
-    downloadFile(`${fileName}.csv`, (options) =>
-      getExport({ client, path: { bazaarId, name }, query: { date }, ...options }),
+    downloadFile(buildFileName([bazaar.name, fileName], 'csv'), (options) =>
+      getExport({ client, path: { bazaarId: bazaar.id, name }, query: { date }, ...options }),
     ),
   );
 }

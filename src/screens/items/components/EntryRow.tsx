@@ -1,0 +1,65 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, IconButton, Row } from '../../../components';
+import { useToast } from '../../../context/ToastContext';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { getErrorMessage } from '../../../i18n/errorMessage';
+import { formatSize } from '../item.view';
+import type { ItemEntry } from '../itemEntry.model';
+import type { EntryQueue } from '../useEntryQueue';
+
+interface EntryRowProps {
+  entry: ItemEntry;
+  queue: EntryQueue;
+  /** Moves the entry back into the form. */
+  onEdit?: (entry: ItemEntry) => void;
+}
+
+/** An entry that the server has not saved yet. */
+export function EntryRow({ entry, queue, onEdit }: EntryRowProps): ReactElement {
+  const { t } = useTranslation(['items', 'common']);
+  const { formatAmount } = useFormatter();
+  const { showToast } = useToast();
+  const { description, itemIds } = entry;
+  const refusal = queue.refusals[entry.id];
+  const rowProps = {
+    tileText: entry.vendorNumber,
+    title: itemIds.length === 1 ? description : `${String(itemIds.length)} × ${description}`,
+    caption: refusal === undefined ? formatSize(entry.size) : getErrorMessage(refusal),
+    amount: formatAmount(entry.priceCents),
+  };
+
+  function restoreEntry(): void {
+    queue.addEntry(entry);
+  }
+
+  function removeEntry(): void {
+    queue.removeEntry(entry.id);
+    showToast({
+      tone: 'info',
+      message: t('entry.removed', { description }),
+      action: { label: t('common:actions.undo'), onPress: restoreEntry },
+    });
+  }
+
+  if (refusal === undefined && !queue.isPaused) {
+    return <Row {...rowProps} badge={<Badge label={t('entry.saving')} tone="neutral" />} />;
+  }
+  return (
+    <Row
+      {...rowProps}
+      badge={<Badge label={t('entry.notSaved')} tone={refusal ? 'error' : 'warning'} />}
+      onPress={onEdit?.bind(null, entry)}
+      accessory={
+        <IconButton
+          icon={X}
+          label={t('entry.remove', { description })}
+          variant="plain"
+          onPress={removeEntry}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../../components';
+import { countEntryItems } from '../itemEntry.model';
+import { useStoredEntries } from '../useStoredEntries';
+
+/** Leads to batch entry, which uploads the items that are still only on this device. */
+export function UnsavedItemsBanner(): ReactElement | null {
+  const { t } = useTranslation('items');
+  const navigation = useNavigation();
+  const { entries } = useStoredEntries();
+  const isFocused = useIsFocused();
+  const vendorId = entries.at(-1)?.vendorId;
+
+  // Behind batch entry, the banner would be announced for every item while it is being saved.
+  if (vendorId === undefined || !isFocused) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      title={t('entry.unsaved', { count: countEntryItems(entries) })}
+      message={t('entry.openToSave')}
+      onPress={() => {
+        navigation.navigate('ItemEntry', { vendorId });
+      }}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import type { Bazaar, Item } from '../../api/generated';
+
+// The server enforces these rules. The app applies them to hide the actions that it would refuse.
+
+type BazaarAccess = Pick<Bazaar, 'role' | 'status'>;
+
+export type ItemActionName =
+  'edit' | 'printLabel' | 'openVendor' | 'withdraw' | 'restore' | 'delete';
+
+export function hasIntakeRole({ role }: BazaarAccess): boolean {
+  return role !== 'cashier';
+}
+
+export function canAddVendors(bazaar: BazaarAccess): boolean {
+  return hasIntakeRole(bazaar) && bazaar.status !== 'settled';
+}
+
+export function canEditItems(bazaar: BazaarAccess): boolean {
+  return hasIntakeRole(bazaar) && (bazaar.status === 'setup' || bazaar.status === 'open');
+}
+
+export function getItemActionNames(
+  { status }: Pick<Item, 'status'>,
+  bazaar: BazaarAccess & Pick<Bazaar, 'useLabels'>,
+): ItemActionName[] {
+  if (status === 'sold' || !canEditItems(bazaar)) {
+    return ['openVendor'];
+  }
+  if (status === 'withdrawn') {
+    return ['restore', 'edit', 'openVendor', 'delete'];
+  }
+  return bazaar.useLabels
+    ? ['edit', 'printLabel', 'openVendor', 'withdraw', 'delete']
+    : ['edit', 'openVendor', 'withdraw', 'delete'];
+}

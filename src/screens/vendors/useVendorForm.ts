@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { v4 as createUuid } from 'uuid';
+
+import type { Vendor } from '../../api/generated';
+import { useCreateVendor, useUpdateVendor } from '../../api/vendors';
+import { useAppForm, type AppForm } from '../../components';
+import { useBazaar } from '../../hooks/useBazaar';
+import { useLocale } from '../../hooks/useLocale';
+import { getChangedFields } from '../../utils/changedFields';
+import {
+  buildVendorFields,
+  getVendorFormValues,
+  vendorFormSchema,
+  type VendorFormValues,
+} from './vendorForm.model';
+
+/** Edits `vendor`, or adds a vendor if it is `undefined`. */
+export function useVendorForm(
+  vendor: Vendor | undefined,
+  onSuccess: (savedVendor: Vendor) => void,
+): AppForm<VendorFormValues> {
+  const { role } = useBazaar();
+  const locale = useLocale();
+  const [id] = useState(() => vendor?.id ?? createUuid());
+  const [defaultValues] = useState(() => getVendorFormValues(vendor ?? {}, locale));
+  const createVendor = useCreateVendor();
+  const updateVendor = useUpdateVendor(id);
+
+  function saveVendor(values: VendorFormValues): Promise<Vendor> {
+    const fields = buildVendorFields(values, role);
+    if (vendor) {
+      return updateVendor.mutateAsync(
+        getChangedFields(buildVendorFields(defaultValues, role), fields),
+      );
+    }
+    const number = values.number === '' ? undefined : Number(values.number);
+    return createVendor.mutateAsync({ id, number, ...fields });
+  }
+
+  return useAppForm({
+    schema: vendorFormSchema,
+    defaultValues,
+    onSubmit: saveVendor,
+    onSuccess,
+    errorFields: { vendor_number_duplicate: 'number' },
+  });
+}
