@@ -4,6 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { StoredAppearanceProvider } from './src/context/AppearanceProvider';
 import { ConfirmationProvider } from './src/context/ConfirmationContext';
+import { DeviceNoticeToasts } from './src/context/DeviceNoticeToasts';
 import { DeviceProvider } from './src/context/DeviceProvider';
 import { InvitationLinkProvider } from './src/context/InvitationLinkContext';
 import { ToastProvider } from './src/context/ToastContext';
@@ -22,6 +23,7 @@ export function App({ services }: { services: DeviceServices }): ReactElement {
         >
           <StoredAppearanceProvider>
             <ToastProvider>
+              <DeviceNoticeToasts />
               <ConfirmationProvider>
                 <InvitationLinkProvider>
                   <AppErrorBoundary>

@@ -8,12 +8,6 @@ const DARK_BACKGROUND = '#0f172a';
 const LIGHT_BACKGROUND = '#fef7ed';
 const APPLICATION_ID = 'app.tagtill.mobile';
 
-const isReleaseBuild = process.env.NODE_ENV === 'production' || process.env.EAS_BUILD === 'true';
-
-if (isReleaseBuild && !process.env.EXPO_PUBLIC_API_URL) {
-  throw new Error('EXPO_PUBLIC_API_URL must be set to the URL of the server for a release build');
-}
-
 const config: ExpoConfig = {
   name: 'Tagtill',
   slug: 'tagtill',
@@ -74,4 +68,11 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// A function, because `expo export` loads this module once before it sets NODE_ENV.
+export default function getConfig(): ExpoConfig {
+  const isReleaseBuild = process.env.NODE_ENV === 'production' || process.env.EAS_BUILD === 'true';
+  if (isReleaseBuild && !process.env.EXPO_PUBLIC_API_URL) {
+    throw new Error('EXPO_PUBLIC_API_URL must be set to the URL of the server for a release build');
+  }
+  return config;
+}
