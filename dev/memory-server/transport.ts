@@ -37,8 +37,8 @@ export function writeReply(response: ServerResponse, reply: Reply): void {
 /** Serves `/bazaars/{bazaarId}/events`. Returns the function that closes every socket. */
 export function serveLiveEvents(server: Server, records: Records): () => void {
   const socketServer = new WebSocketServer({ server });
-  socketServer.on('connection', (socket, { url = '' }) => {
-    const bazaar = records.bazaars.find(({ id }) => url.includes(id));
+  socketServer.on('connection', (socket, request) => {
+    const bazaar = records.bazaars.find(({ id }) => request.url?.includes(id));
     function sendEvent(event: BazaarEvent): void {
       if (event.bazaarId === bazaar?.id) {
         socket.send(JSON.stringify(event));

@@ -1,4 +1,3 @@
-import { systemClock } from '../../src/services/systemClock';
 import type { Clock } from '../../src/services/types';
 
 export interface FakeClock extends Clock {

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { useDevice } from '../context/DeviceContext';
 import { setDraft } from '../storage/draftsSlice';
