@@ -1,0 +1,28 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useApiClient } from '../hooks/useApiClient';
+import { useBazaar } from '../hooks/useBazaar';
+import { listRegisters, type RegisterDetail } from './generated';
+import { fetchAllPages, MAX_PAGE_SIZE } from './pagination';
+import { getBazaarQueryKey } from './queryKeys';
+
+/** A heartbeat causes no live event, so the list is polled. */
+const POLL_INTERVAL_MS = 5000;
+
+export function useRegisterList(): UseQueryResult<RegisterDetail[]> {
+  const client = useApiClient();
+  const bazaarId = useBazaar().id;
+  return useQuery({
+    queryKey: getBazaarQueryKey(bazaarId, 'registers'),
+    queryFn: ({ signal }) =>
+      fetchAllPages((cursor) =>
+        listRegisters({
+          client,
+          path: { bazaarId },
+          query: { limit: MAX_PAGE_SIZE, cursor },
+          signal,
+        }),
+      ),
+    refetchInterval: POLL_INTERVAL_MS,
+  });
+}

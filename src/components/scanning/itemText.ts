@@ -1,0 +1,31 @@
+import { i18n } from '../../i18n';
+import type { CartItem, LocalItem } from '../../storage/types';
+import type { Formatter } from '../../utils/formatter';
+import { joinCaption } from '../../utils/text';
+
+/** Returns `0042017 · Size 104`. */
+export function getItemCaption({ code, size }: CartItem): string {
+  return joinCaption(code, size && i18n.t('register:item.size', { size }));
+}
+
+/** Returns the time alone for a `timestamp` on the day of `now`, and otherwise the date too. */
+export function formatRecentTime(timestamp: string, now: number, formatter: Formatter): string {
+  return formatter.isSameDay(timestamp, now)
+    ? formatter.formatTime(timestamp)
+    : formatter.formatDateTime(timestamp);
+}
+
+/** Returns `sold 10:42 at Main door`, or `null` for an item without a sale time. */
+export function getSoldCaption(
+  { soldAt, soldDeviceName }: LocalItem,
+  now: number,
+  formatter: Formatter,
+): string | null {
+  if (soldAt === null) {
+    return null;
+  }
+  const time = formatRecentTime(soldAt, now, formatter);
+  return soldDeviceName
+    ? i18n.t('register:item.soldAtRegister', { time, register: soldDeviceName })
+    : i18n.t('register:item.soldAt', { time });
+}

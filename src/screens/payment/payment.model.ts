@@ -1,0 +1,12 @@
+const COIN_CENTS = [100, 200];
+const NOTE_CENTS = [500, 1000, 2000, 5000, 10_000, 20_000, 50_000];
+const QUICK_AMOUNT_COUNT = 3;
+
+/** Returns the lowest amounts above `totalCents` that one coin or a stack of equal notes gives. */
+export function getQuickAmounts(totalCents: number): number[] {
+  const noteAmounts = NOTE_CENTS.map((noteCents) => Math.ceil(totalCents / noteCents) * noteCents);
+  return [...new Set([...COIN_CENTS, ...noteAmounts])]
+    .filter((cents) => cents > totalCents)
+    .sort((first, second) => first - second)
+    .slice(0, QUICK_AMOUNT_COUNT);
+}

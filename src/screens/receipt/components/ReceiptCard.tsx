@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppButton, AppText, Card, Separator } from '../../../components';
+import { useBazaar } from '../../../hooks/useBazaar';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { createStylesHook } from '../../../theme';
+import { joinCaption } from '../../../utils/text';
+import { getLineTitle } from '../../register/line.view';
+import { SaleBadge } from '../../sales/components/SaleBadge';
+import { SaleTotals } from '../../sales/components/SaleTotals';
+import type { SaleRecord } from '../../sales/sale.model';
+
+/** A sale has up to 999 lines. The sale's own screen lists them all, virtualized. */
+const MAX_VISIBLE_LINE_COUNT = 8;
+
+export function ReceiptCard({ sale }: { sale: SaleRecord }): ReactElement {
+  const { t } = useTranslation('register');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const bazaar = useBazaar();
+  const { formatAmount, formatDateTime } = useFormatter();
+
+  return (
+    <Card>
+      <View style={styles.header}>
+        <View style={styles.fill}>
+          <AppText variant="rowTitle">{bazaar.name}</AppText>
+          <AppText variant="caption" color="secondary">
+            {joinCaption(formatDateTime(sale.createdAt), sale.registerName)}
+          </AppText>
+        </View>
+        <SaleBadge sale={sale} />
+      </View>
+      <Separator />
+      <View style={styles.lines}>
+        {sale.lines.slice(0, MAX_VISIBLE_LINE_COUNT).map((line) => (
+          <View key={line.id} accessible style={styles.line}>
+            <AppText color="secondary" style={styles.code}>
+              {line.item?.code ?? t('line.noCode')}
+            </AppText>
+            <AppText style={styles.fill}>{getLineTitle(line)}</AppText>
+            <AppText style={styles.amount}>{formatAmount(line.priceCents)}</AppText>
+          </View>
+        ))}
+        {sale.lines.length > MAX_VISIBLE_LINE_COUNT && (
+          <AppButton
+            label={t('receipt.showAll', { lineCount: sale.lines.length })}
+            variant="text"
+            onPress={() => {
+              navigation.navigate('SaleDetail', { saleId: sale.id });
+            }}
+          />
+        )}
+      </View>
+      <Separator />
+      <SaleTotals sale={sale} />
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook(({ spacing }) => ({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
+  lines: { gap: spacing.sm },
+  line: { flexDirection: 'row', gap: spacing.sm },
+  code: { minWidth: '22%', fontVariant: ['tabular-nums'] },
+  amount: { fontVariant: ['tabular-nums'] },
+}));

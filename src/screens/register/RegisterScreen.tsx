@@ -1,0 +1,77 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { TabScreen } from '../../components';
+import { CodeReader } from '../../components/scanning/CodeReader';
+import { useCodeReader } from '../../components/scanning/useCodeReader';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { useRegister } from '../../hooks/useRegister';
+import { useSettings } from '../../hooks/useSettings';
+import { createStylesHook } from '../../theme';
+import { NameSheet } from '../settings/components/NameSheet';
+import { BlockedState } from './components/BlockedState';
+import { CatalogNotice } from './components/CatalogNotice';
+import { Checkout } from './components/Checkout';
+import { HeaderActions } from './components/HeaderActions';
+import { RefusalNotice } from './components/RefusalNotice';
+import { SyncBanner } from './components/SyncBanner';
+import { useCartInput } from './useCartInput';
+
+export function RegisterScreen(): ReactElement {
+  const { t } = useTranslation(['register', 'common', 'settings']);
+  const styles = useStyles();
+  const { registerName, sellingBlock } = useRegister();
+  const { updateSettings } = useSettings();
+  const reader = useCodeReader();
+  const cartInput = useCartInput();
+  const nameSheet = useDisclosure();
+  const canSell = sellingBlock === null;
+  useKeepAwake(useIsFocused() && canSell);
+
+  return (
+    <TabScreen
+      title={t('common:destinations.Register')}
+      subtitle={registerName}
+      actions={<HeaderActions reader={reader} onRename={nameSheet.onOpen} />}
+      isScrollable={false}
+      hasPadding={false}
+    >
+      <View style={styles.body}>
+        <SyncBanner />
+        {canSell && <CatalogNotice />}
+        {/* A blocked register keeps its scanner field, so that a scan is refused audibly. */}
+        <CodeReader
+          reader={reader}
+          isCameraHidden={!canSell}
+          submitLabel={t('addToCart')}
+          isScannerPaused={nameSheet.isOpen}
+          onCode={cartInput.addCode}
+          onUnreadable={cartInput.refuseUnreadable}
+        />
+        <RefusalNotice cartInput={cartInput} />
+        {canSell ? (
+          <Checkout reader={reader} cartInput={cartInput} onRename={nameSheet.onOpen} />
+        ) : (
+          <BlockedState reason={sellingBlock} />
+        )}
+      </View>
+      <NameSheet
+        isOpen={nameSheet.isOpen}
+        label={t('settings:registerName.label')}
+        hint={t('settings:registerName.hint')}
+        initialName={registerName}
+        onSave={(name) => {
+          updateSettings({ registerName: name });
+        }}
+        onClose={nameSheet.onClose}
+      />
+    </TabScreen>
+  );
+}
+
+const useStyles = createStylesHook(({ spacing }) => ({
+  body: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.page },
+}));

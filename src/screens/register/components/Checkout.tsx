@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CodeReaderState } from '../../../components/scanning/useCodeReader';
+import { useBazaar } from '../../../hooks/useBazaar';
+import { useCart } from '../../../hooks/useCart';
+import type { CartInput } from '../useCartInput';
+import { useManualLineForm } from '../useManualLineForm';
+import { CartList } from './CartList';
+import { EmptyCart } from './EmptyCart';
+import { EntryButtons } from './EntryButtons';
+import { ManualLineEntry } from './ManualLineEntry';
+import { TotalBar } from './TotalBar';
+
+interface CheckoutProps {
+  reader: CodeReaderState;
+  cartInput: CartInput;
+  onRename: () => void;
+}
+
+/** The cart, the inputs of the bazaar's scan mode, and the total. */
+export function Checkout({ reader, cartInput, onRename }: CheckoutProps): ReactElement {
+  const { t } = useTranslation('register');
+  const navigation = useNavigation();
+  const { scanMode } = useBazaar();
+  const { lines, totalCents } = useCart();
+  const form = useManualLineForm(cartInput.addManualLine);
+  const hasTypedLine = scanMode === 'none' && !form.isEmpty;
+  const isCompact = scanMode === 'none' || reader.cameraState !== 'closed';
+
+  async function startPayment(): Promise<void> {
+    // A line that is typed but not yet added would otherwise leave the hall unpaid.
+    if (hasTypedLine && !(await form.submitLine())) {
+      return;
+    }
+    cartInput.dismissRefusal();
+    navigation.navigate('Payment');
+  }
+
+  return (
+    <>
+      {lines.length > 0 ? (
+        <CartList lines={lines} isCompact={isCompact} />
+      ) : (
+        <EmptyCart isCompact={isCompact || cartInput.refusal !== null} onRename={onRename} />
+      )}
+      {scanMode === 'none' ? (
+        <ManualLineEntry form={form} submitLabel={t('manual.add')} isInline />
+      ) : (
+        <EntryButtons reader={reader} cartInput={cartInput} />
+      )}
+      <TotalBar
+        lineCount={lines.length}
+        totalCents={totalCents}
+        isDisabled={lines.length === 0 && !hasTypedLine}
+        onPay={() => void startPayment()}
+      />
+    </>
+  );
+}

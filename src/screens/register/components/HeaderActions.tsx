@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import History from 'lucide-react-native/icons/history';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, IconButton } from '../../../components';
+import type { CodeReaderState } from '../../../components/scanning/useCodeReader';
+import { useBazaar } from '../../../hooks/useBazaar';
+import { useOpenTab } from '../../../hooks/useOpenTab';
+import { useRegister } from '../../../hooks/useRegister';
+import { RegisterMenu } from './RegisterMenu';
+
+interface HeaderActionsProps {
+  reader: CodeReaderState;
+  onRename: () => void;
+}
+
+export function HeaderActions({ reader, onRename }: HeaderActionsProps): ReactElement {
+  const { t } = useTranslation(['register', 'common']);
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const { scanMode } = useBazaar();
+  const { sellingBlock } = useRegister();
+
+  function showOwnSales(): void {
+    openTab('Sales', { scope: 'today' });
+  }
+
+  if (sellingBlock !== null) {
+    return (
+      <IconButton icon={History} label={t('common:destinations.Sales')} onPress={showOwnSales} />
+    );
+  }
+  return (
+    <>
+      {scanMode === 'laser' && <Badge label={t('scanner.ready')} tone="success" hasDot />}
+      {/* The keypad of this mode occupies the row that holds these buttons in the other modes. */}
+      {scanMode === 'none' && (
+        <>
+          <IconButton icon={Keyboard} label={t('typeCode.title')} onPress={reader.openTypedCode} />
+          <IconButton
+            icon={Search}
+            label={t('find.title')}
+            onPress={() => {
+              navigation.navigate('FindItem');
+            }}
+          />
+        </>
+      )}
+      <RegisterMenu
+        onShowSales={showOwnSales}
+        onOpenCamera={reader.openCamera}
+        onRename={onRename}
+      />
+    </>
+  );
+}
