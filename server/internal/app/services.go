@@ -6,6 +6,7 @@ import (
 	"tagtill/server/internal/account"
 	"tagtill/server/internal/audit"
 	"tagtill/server/internal/bazaar"
+	"tagtill/server/internal/bazaarcopy"
 	"tagtill/server/internal/catalog"
 	"tagtill/server/internal/httpapi"
 	"tagtill/server/internal/label"
@@ -19,6 +20,7 @@ func (a *App) newServices() httpapi.Services {
 	var services httpapi.Services
 	services.Accounts = account.NewService(a.DB, a.outbox, a.broker, a.config.JWTSecret, a.config.BcryptCost)
 	services.Audit = audit.NewService(a.DB)
+	services.BazaarCopies = bazaarcopy.NewService(a.DB)
 	services.Bazaars = bazaar.NewService(a.DB)
 	services.Catalog = catalog.NewService(a.DB)
 	services.Labels = label.NewService(a.DB)

@@ -2,7 +2,7 @@ package catalog
 
 import (
 	"context"
-	"strings"
+	"fmt"
 
 	"tagtill/server/internal/audit"
 	"tagtill/server/internal/authz"
@@ -59,5 +59,5 @@ func formatCommission(basisPoints *int) string {
 	if basisPoints == nil {
 		return "null"
 	}
-	return strings.TrimSuffix(strings.TrimRight(money.FormatDecimal(*basisPoints, "."), "0"), ".")
+	return fmt.Sprint(money.ConvertBasisPointsToPct(*basisPoints))
 }

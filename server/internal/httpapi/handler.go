@@ -10,6 +10,7 @@ import (
 	"tagtill/server/internal/account"
 	"tagtill/server/internal/audit"
 	"tagtill/server/internal/bazaar"
+	"tagtill/server/internal/bazaarcopy"
 	"tagtill/server/internal/catalog"
 	"tagtill/server/internal/database"
 	"tagtill/server/internal/events"
@@ -22,15 +23,16 @@ import (
 
 // Services holds the use cases that the handlers call.
 type Services struct {
-	Accounts    *account.Service
-	Audit       *audit.Service
-	Bazaars     *bazaar.Service
-	Catalog     *catalog.Service
-	Labels      *label.Service
-	Sales       *sale.Service
-	Settlements *settlement.Service
-	Support     *support.Service
-	Team        *team.Service
+	Accounts     *account.Service
+	Audit        *audit.Service
+	BazaarCopies *bazaarcopy.Service
+	Bazaars      *bazaar.Service
+	Catalog      *catalog.Service
+	Labels       *label.Service
+	Sales        *sale.Service
+	Settlements  *settlement.Service
+	Support      *support.Service
+	Team         *team.Service
 }
 
 type handler struct {

@@ -19,10 +19,13 @@ WHERE bazaar_id = @bazaar_id AND deleted_at IS NULL
     OR fold_text(name) LIKE ALL ((SELECT build_search_patterns(@search))::text[])
     OR number::text LIKE @number_pattern::text);
 
--- ListVendorsHoldingNumber includes the deleted vendors whose number is not free.
+-- A deleted vendor holds a number that printed codes contain, or that a sale in conflict refers to.
 -- name: ListVendorsHoldingNumber :many
 SELECT id, number, name, (deleted_at IS NOT NULL)::boolean AS is_deleted FROM vendors
-WHERE bazaar_id = @bazaar_id AND (deleted_at IS NULL OR last_item_no > 0);
+WHERE vendors.bazaar_id = @bazaar_id AND (deleted_at IS NULL OR last_item_no > 0 OR (
+  SELECT count(*) > 0 FROM sale_lines JOIN sales ON sales.id = sale_lines.sale_id
+  WHERE sale_lines.vendor_id = vendors.id AND sales.status = 'completed'
+));
 
 -- name: InsertVendors :copyfrom
 INSERT INTO vendors (id, bazaar_id, number, name, phone, email, payout_note, iban, version)
