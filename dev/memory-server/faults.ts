@@ -35,25 +35,25 @@ export function createFaults(): Faults {
   return {
     findFault: (request) => entries.find(({ route }) => matchRoute(route, request))?.fault,
     switches: {
-      delayCalls: (route, release) => {
+      delayCalls: (route, release): void => {
         addFault(route, (handleRequest) => release.then(handleRequest));
       },
-      dropRequests: (route) => {
+      dropRequests: (route): void => {
         addFault(route, () => null);
       },
-      dropResponses: (route) => {
+      dropResponses: (route): void => {
         addFault(route, (handleRequest) => {
           handleRequest();
           return null;
         });
       },
-      refuseCalls: (route, status, code, fields) => {
+      refuseCalls: (route, status, code, fields): void => {
         addFault(route, () => createProblemReply(status, code, fields));
       },
-      interceptCalls: (route, reply) => {
+      interceptCalls: (route, reply): void => {
         addFault(route, () => reply);
       },
-      clearFaults: () => {
+      clearFaults: (): void => {
         entries = [];
       },
     },

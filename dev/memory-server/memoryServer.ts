@@ -60,11 +60,11 @@ export async function startMemoryServer(): Promise<MemoryServer> {
     ...switches,
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     records,
-    seedResponse: (route, reply) => {
+    seedResponse: (route, reply): void => {
       seededReplies.unshift({ route, reply });
     },
     getRequests: (route) => requests.filter((request) => matchRoute(route, request)),
-    stop: async () => {
+    stop: async (): Promise<void> => {
       closeSockets();
       server.close().closeAllConnections();
       await once(server, 'close');

@@ -73,14 +73,14 @@ export function createSeeds(records: Records): Seeds {
     seedItem: (bazaarId, fields = {}) => ({ ...insertItem(records, bazaarId, fields) }),
     seedSale,
     voidSale: (saleId, replacementLines) => ({ ...voidSale(records, saleId, replacementLines) }),
-    updateBazaar: (bazaarId, changes) => {
+    updateBazaar: (bazaarId, changes): void => {
       changeBazaar(records, bazaarId, changes);
     },
-    updateItem: (itemId, changes) => {
+    updateItem: (itemId, changes): void => {
       const item = Object.assign(findRecord(records, records.items, itemId), changes);
       commitChange(records, item.bazaarId, [itemId]);
     },
-    setRole: (bazaarId, role, user = seedUser().user) => {
+    setRole: (bazaarId, role, user = seedUser().user): void => {
       setMemberRole(records, bazaarId, user, role);
     },
   };

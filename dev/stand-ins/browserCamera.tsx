@@ -26,7 +26,7 @@ export function createBrowserCamera({ cameraDenied, cameraEvents }: PreviewContr
         reportCode(code);
       };
       cameraEvents.on('code', listener);
-      return () => {
+      return (): void => {
         cameraEvents.off('code', listener);
       };
     }, []);

@@ -70,13 +70,13 @@ export function createBrowserServices(apiUrl: string, controls: PreviewControls)
       }),
     },
     // Stands for a user who allows the camera in the system settings and returns.
-    openSystemSettings: () => {
+    openSystemSettings: (): Promise<void> => {
       window.tagtill.setCameraDenied(false);
       return Promise.resolve();
     },
     errorReporter: {
       ...noopErrorReporter,
-      reportError: (error, source) => {
+      reportError: (error, source): void => {
         console.info(`Error report from ${source}:`, error);
       },
     },

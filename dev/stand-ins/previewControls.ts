@@ -34,12 +34,12 @@ export function createPreviewControls(): PreviewControls {
   const cameraEvents = mitt<{ code: string }>();
   window.tagtill = {
     setOffline: offline.setOn,
-    setCameraDenied: (isDenied) => {
+    setCameraDenied: (isDenied): void => {
       cameraDenied.setOn(isDenied);
       // The app reads the permission again when it returns from the system settings.
       document.dispatchEvent(new Event('visibilitychange'));
     },
-    presentCode: (code) => {
+    presentCode: (code): void => {
       cameraEvents.emit('code', code);
     },
   };

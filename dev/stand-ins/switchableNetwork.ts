@@ -33,7 +33,7 @@ export function createSwitchableNetwork(
           }
         },
       }),
-    subscribeToConnectivity: (listener) => {
+    subscribeToConnectivity: (listener): (() => void) => {
       listener(!offline.isOn());
       return offline.subscribe((isOffline) => {
         listener(!isOffline);

@@ -11,7 +11,7 @@ export function createToggle(isInitiallyOn: boolean): Toggle {
   let isOn = isInitiallyOn;
   return {
     isOn: () => isOn,
-    setOn: (value) => {
+    setOn: (value): void => {
       isOn = value;
       for (const listener of [...listeners]) {
         listener(value);

@@ -33,11 +33,11 @@ export function createFakeClock(startTime = Date.now()): FakeClock {
       timers.add(timer);
       return () => timers.delete(timer);
     },
-    advanceTime: (durationMs) => {
+    advanceTime: (durationMs): void => {
       currentTime += durationMs;
       runMatchingTimers(({ dueTime }) => dueTime <= currentTime);
     },
-    runTimers: (maxDelayMs) => {
+    runTimers: (maxDelayMs): void => {
       runMatchingTimers(({ delayMs }) => delayMs <= maxDelayMs);
     },
   };

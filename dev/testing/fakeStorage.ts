@@ -21,22 +21,22 @@ export function createFakeStorage(): FakeStorage {
 
   return {
     entries,
-    getItem: async (key) => {
+    getItem: async (key): Promise<string | null> => {
       await applyFault('read');
       return entries.get(key) ?? null;
     },
-    setItem: async (key, value) => {
+    setItem: async (key, value): Promise<void> => {
       await applyFault('write');
       entries.set(key, value);
     },
-    removeItem: async (key) => {
+    removeItem: async (key): Promise<void> => {
       await applyFault('write');
       entries.delete(key);
     },
-    setReadFault: (fault) => {
+    setReadFault: (fault): void => {
       faults.read = fault;
     },
-    setWriteFault: (fault) => {
+    setWriteFault: (fault): void => {
       faults.write = fault;
     },
   };

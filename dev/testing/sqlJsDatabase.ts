@@ -22,11 +22,11 @@ export async function openSqlJsDatabase(): Promise<SqlDatabase> {
   }
 
   return {
-    executeScript: async (sql) => {
+    executeScript: async (sql): Promise<void> => {
       await Promise.resolve();
       database.exec(sql);
     },
-    runStatement: async (sql, parameters) => {
+    runStatement: async (sql, parameters): Promise<void> => {
       await queryRows(sql, parameters);
     },
     queryRows,

@@ -31,7 +31,7 @@ export function createQueryClient(options: QueryClientOptions): QueryClient {
       mutations: {
         networkMode: 'always',
         gcTime: 0,
-        retry: (failureCount, error) => {
+        retry: (failureCount, error): boolean => {
           const shouldRetry = failureCount < WRITE_RETRY_COUNT && isServerUnreachable(error);
           if (shouldRetry && failureCount === 0) {
             options.onWriteRetrying();
@@ -41,7 +41,7 @@ export function createQueryClient(options: QueryClientOptions): QueryClient {
       },
     },
     mutationCache: new MutationCache({
-      onSuccess: (_data, _variables, _result, mutation) => {
+      onSuccess: (_data, _variables, _result, mutation): void => {
         if (!mutation.meta?.isReadOnly) {
           void queryClient.invalidateQueries();
           options.onWriteSucceeded();

@@ -50,7 +50,7 @@ export function watchRoleChanges(queryClient: QueryClient): RoleWatcher {
   });
 
   return {
-    receiveBazaar: (bazaar) => {
+    receiveBazaar: (bazaar): void => {
       setRole(bazaar.id, bazaar.role);
       queryClient.setQueryData<Bazaar[]>(BAZAAR_LIST_QUERY_KEY, (bazaars) => {
         if (bazaars?.every(({ id }) => id !== bazaar.id)) {
@@ -59,7 +59,7 @@ export function watchRoleChanges(queryClient: QueryClient): RoleWatcher {
         return bazaars?.map((listed) => (listed.id === bazaar.id ? bazaar : listed));
       });
     },
-    removeBazaar: (bazaarId) => {
+    removeBazaar: (bazaarId): void => {
       setRole(bazaarId, undefined);
       queryClient.setQueryData<Bazaar[]>(BAZAAR_LIST_QUERY_KEY, (bazaars) =>
         bazaars?.filter(({ id }) => id !== bazaarId),

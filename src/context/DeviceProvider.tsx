@@ -57,7 +57,7 @@ export function DeviceProvider(props: DeviceProviderProps): ReactElement {
         setRuntime(result);
       }
     });
-    return () => {
+    return (): void => {
       isMounted = false;
       void startup.then((result) => {
         if (result !== 'failed') {

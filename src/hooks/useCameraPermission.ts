@@ -22,7 +22,7 @@ export function useCameraPermission(): CameraPermissionControl {
         void camera.getPermission().then(setPermission);
       }
     });
-    return () => {
+    return (): void => {
       subscription.remove();
     };
   }, [camera]);

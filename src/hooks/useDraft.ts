@@ -28,10 +28,10 @@ export function useDraft<Value>(key: string): DraftControl<Value> {
     }
     return {
       saveDraft,
-      updateDraft: (update) => {
+      updateDraft: (update): void => {
         saveDraft(update(parseDraft(store.getState().drafts.jsonByKey[key]) as Value | undefined));
       },
-      clearDraft: () => {
+      clearDraft: (): void => {
         store.dispatch(setDraft({ key, json: undefined }));
       },
     };

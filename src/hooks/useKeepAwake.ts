@@ -14,7 +14,7 @@ export function useKeepAwake(isActive: boolean): void {
       errorReporter.reportError(error, 'wakeLock');
     }
     wakeLock.acquireLock(tag).catch(reportFailure);
-    return () => {
+    return (): void => {
       wakeLock.releaseLock(tag).catch(reportFailure);
     };
   }, [isActive, wakeLock, errorReporter, tag]);

@@ -30,7 +30,7 @@ export function createConfirmedStorage(storage: KeyValueStorage): ConfirmedStora
 
   return {
     ...storage,
-    setItem: (key, value) => {
+    setItem: (key, value): Promise<void> => {
       latestEntry = { key, value, revision: latestEntry.revision + 1 };
       // After a failure, the next `setItem` or `confirmLastWrite` writes again.
       return confirmLastWrite().catch(() => undefined);

@@ -70,12 +70,12 @@ export async function openStore(keyValueStorage: KeyValueStorage): Promise<Persi
 
   return {
     store,
-    confirmWrite: () => {
+    confirmWrite: (): Promise<void> => {
       // flush() calls setItem synchronously; its promise says nothing about the result.
       void persistor.flush();
       return storage.confirmLastWrite();
     },
-    stopPersisting: () => {
+    stopPersisting: (): void => {
       persistor.pause();
       void persistor.flush();
     },

@@ -140,7 +140,7 @@ export function createCartActions(context: SyncContext, bazaarId: string): CartA
           store.dispatch(actions.restoreRemovedLine({ bazaarId }));
         }
       }),
-    setLinePrice: async (lineId, priceCents) => {
+    setLinePrice: async (lineId, priceCents): Promise<void> => {
       assertWithinLimits('priceCents', priceCents);
       await dispatchInOrder(actions.setLinePrice({ bazaarId, lineId, priceCents }));
     },

@@ -66,7 +66,7 @@ export async function openDevice(services: SyncServices): Promise<Device> {
     ...context,
     session,
     engine,
-    closeDevice: () => {
+    closeDevice: (): void => {
       engine.stopSync();
       events.all.clear();
       persistedStore.stopPersisting();

@@ -71,7 +71,7 @@ export async function openQueryCache(
 
   return {
     queryClient,
-    closeQueryCache: () => {
+    closeQueryCache: (): void => {
       stopPersisting();
       roleWatcher.stopWatching();
       queryClient.clear();

@@ -86,7 +86,7 @@ export async function restoreSession(
     signIn: async (body) => openSession((await logIn({ client, body })).data),
     registerAccount: async (body) => openSession((await registerAccount({ client, body })).data),
     signOut,
-    expireSession: () => {
+    expireSession: (): void => {
       if (!store.getState().syncStatus.isSigningOut) {
         void closeSession('expired');
         store.dispatch(addNotice('sessionExpired'));

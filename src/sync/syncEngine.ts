@@ -118,7 +118,7 @@ export function startSyncEngine(context: SyncContext, getToken: () => string | n
   return {
     requestSync,
     requestRefresh,
-    stopSync: () => {
+    stopSync: (): void => {
       unsubscribeFromStore();
       unsubscribeFromConnectivity();
       closeLiveEvents?.();

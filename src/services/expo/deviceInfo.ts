@@ -3,7 +3,7 @@ import { deviceName, modelName } from 'expo-device';
 import { getCalendars, getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 
-import type { DeviceInfo } from '../types';
+import type { DeviceInfo, DeviceLocale } from '../types';
 
 export function readDeviceInfo(): DeviceInfo {
   // Since iOS 16, `deviceName` is only "iPhone", so the model says more.
@@ -11,7 +11,7 @@ export function readDeviceInfo(): DeviceInfo {
   return {
     suggestedName: names.find((name) => name?.trim()) ?? 'Tagtill',
     appVersion: nativeApplicationVersion ?? 'unknown',
-    getLocale: () => {
+    getLocale: (): DeviceLocale => {
       const [{ languageTag, currencyCode }] = getLocales();
       const [{ timeZone }] = getCalendars();
       return { languageTag, currencyCode, timeZone: timeZone ?? 'UTC' };

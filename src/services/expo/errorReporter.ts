@@ -29,10 +29,10 @@ export function createErrorReporter(dsn: string | undefined): ErrorReporter {
     beforeSend: removePersonalData,
   });
   return {
-    reportError: (error, source) => {
+    reportError: (error, source): void => {
       Sentry.captureException(error, { tags: { source } });
     },
-    setUserId: (userId) => {
+    setUserId: (userId): void => {
       Sentry.setUser(userId === null ? null : { id: userId });
     },
   };

@@ -33,7 +33,7 @@ export function createExpoServices(config: AppConfig): DeviceServices {
     filePicker,
     clipboard: {
       readText: () => getStringAsync(),
-      writeText: async (text) => {
+      writeText: async (text): Promise<void> => {
         await setStringAsync(text);
       },
     },

@@ -20,13 +20,13 @@ export function createScanFeedback(): ScanFeedback {
   };
 
   return {
-    playSound: async (outcome) => {
+    playSound: async (outcome): Promise<void> => {
       await audioModeSetup;
       // A player stays at the end of its sound.
       await players[outcome].seekTo(0);
       players[outcome].play();
     },
-    playVibration: async (outcome) => {
+    playVibration: async (outcome): Promise<void> => {
       if (outcome === 'accepted') {
         await impactAsync(ImpactFeedbackStyle.Medium);
       } else {
