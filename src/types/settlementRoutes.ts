@@ -4,5 +4,11 @@ export interface SettlementTabRoutes {
 }
 
 export interface SettlementStackRoutes {
+  SettlementTotals: undefined;
+  SettlementDetail: { settlementId: string };
+  SettlementPayment: { settlementId: string };
+  /** With `settlementIdToPay`, finalizing leads on to the payment of that settlement. */
+  Finalization: { settlementIdToPay?: string };
+  VendorRanking: { date?: string };
   AuditLog: undefined;
 }

@@ -1,0 +1,49 @@
+import DoorClosed from 'lucide-react-native/icons/door-closed';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  AppButton,
+  Card,
+  Row,
+  RowGroup,
+  SectionHeader,
+  StatusBadge,
+  TabScreen,
+} from '../../../components';
+import { useSaleStatusChange } from '../useSaleStatusChange';
+import { AmountHeading } from './AmountHeading';
+import { ConflictBanner } from './SettlementBanners';
+import type { StepProps } from './stepProps';
+
+const STEP_NAMES = ['close', 'check', 'pay'] as const;
+
+export function CloseSaleStep({ header, list }: StepProps): ReactElement {
+  const { t } = useTranslation('settlement');
+  const closeSale = useSaleStatusChange('close');
+
+  return (
+    <TabScreen {...header} footer={<AppButton icon={DoorClosed} {...closeSale} />}>
+      <Card>
+        <AmountHeading
+          label={t('open.revenue')}
+          cents={list.totals.registerRevenueCents}
+          badge={<StatusBadge status="open" />}
+        />
+      </Card>
+      <ConflictBanner conflictCount={list.conflictCount} />
+      <SectionHeader variant="overline" title={t('open.heading')} />
+      <RowGroup>
+        {STEP_NAMES.map((stepName, index) => (
+          <Row
+            key={stepName}
+            tileText={index + 1}
+            tone={index === 0 ? 'accent' : 'neutral'}
+            title={t(`open.${stepName}.title`)}
+            caption={t(`open.${stepName}.caption`)}
+          />
+        ))}
+      </RowGroup>
+    </TabScreen>
+  );
+}

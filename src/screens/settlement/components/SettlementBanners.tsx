@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SettlementList } from '../../../api/generated';
+import { useRegisterList } from '../../../api/registers';
+import { Banner } from '../../../components';
+import { useBazaar } from '../../../hooks/useBazaar';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { getRegisterName } from '../../registers/register.view';
+import { getLatePayoutCents } from '../settlement.view';
+
+export function ConflictBanner({ conflictCount }: { conflictCount: number }): ReactElement | null {
+  const { t } = useTranslation('settlement');
+  const navigation = useNavigation();
+  if (conflictCount === 0) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="error"
+      title={t('checks.conflicts', { count: conflictCount })}
+      message={t('checks.conflictsMessage')}
+      onPress={() => {
+        navigation.navigate('Conflicts');
+      }}
+    />
+  );
+}
+
+/** Names everything that makes the figures incomplete. Each banner leads to its remedy. */
+export function SettlementBanners({ list }: { list: SettlementList }): ReactElement {
+  const { t } = useTranslation('settlement');
+  const navigation = useNavigation();
+  const { status, settlementMode } = useBazaar();
+  const { formatAmount } = useFormatter();
+  const { data: registers = [] } = useRegisterList();
+  const incompleteRegisters = registers.filter((register) => !register.isSyncComplete);
+  const [incompleteRegister] = incompleteRegisters;
+  const [placeholderVendor] = list.placeholderVendors;
+  const latePayoutCents = status === 'settled' ? getLatePayoutCents(list.totals) : 0;
+
+  return (
+    <>
+      <ConflictBanner conflictCount={list.conflictCount} />
+      {list.isOutdated && (
+        <Banner
+          tone="warning"
+          title={t('checks.outdated')}
+          message={t(`checks.outdatedMessage.${settlementMode}`)}
+        />
+      )}
+      {incompleteRegister && (
+        <Banner
+          tone="warning"
+          icon={WifiOff}
+          title={t('checks.registers', {
+            count: incompleteRegisters.length,
+            name: getRegisterName(incompleteRegister),
+          })}
+          message={t('checks.registersMessage', { count: incompleteRegisters.length })}
+          onPress={() => {
+            navigation.navigate('Registers');
+          }}
+        />
+      )}
+      {latePayoutCents > 0 && list.totals.unpaidCount > 0 && (
+        <Banner
+          tone="info"
+          title={t('lateSales.title', { amount: formatAmount(latePayoutCents) })}
+          message={t('lateSales.message')}
+        />
+      )}
+      {placeholderVendor && (
+        <Banner
+          tone="info"
+          title={t('placeholder.title', { number: placeholderVendor.number })}
+          message={t('placeholder.message')}
+          onPress={() => {
+            navigation.navigate('VendorForm', { vendorId: placeholderVendor.id });
+          }}
+        />
+      )}
+    </>
+  );
+}
