@@ -54,9 +54,7 @@ func loadItemStates(ctx context.Context, tx *database.BazaarTx, itemIDs []uuid.U
 	if tx.Bazaar.NextBazaarID == nil {
 		return items, nil
 	}
-	copies, err := tx.ListCarriedCopies(ctx, dbgen.ListCarriedCopiesParams{
-		NextBazaarID: *tx.Bazaar.NextBazaarID, ItemIds: itemIDs,
-	})
+	copies, err := tx.ListCarriedCopies(ctx, itemIDs)
 	if err != nil {
 		return nil, err
 	}

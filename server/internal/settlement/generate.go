@@ -38,7 +38,12 @@ func (s *Service) GenerateIfOutdated(ctx context.Context, bazaarID uuid.UUID) er
 	if err := s.checkDrafts(ctx, access.Bazaar); err != nil {
 		return err
 	}
+	outdatedBazaarIDs, err := s.db.ListOutdatedAutomaticBazaars(ctx, &bazaarID)
+	if err != nil || len(outdatedBazaarIDs) == 0 {
+		return err
+	}
 	return s.db.WithBazaarLock(ctx, actor, bazaarID, authz.ManageSettlements, func(tx *database.BazaarTx) error {
+		// The lock has raised the version, so this rechecks only status, mode and conflicts.
 		outdatedBazaarIDs, err := tx.ListOutdatedAutomaticBazaars(ctx, &bazaarID)
 		if err != nil {
 			return err

@@ -10,19 +10,19 @@ JOIN vendors ON vendors.id = items.vendor_id
 WHERE items.id = ANY (@item_ids::uuid[]);
 
 -- name: ListCarriedCopies :many
--- The items with the same codes in next_bazaar_id and in the bazaars that follow it.
-WITH RECURSIVE later_bazaars (id) AS (
-  SELECT @next_bazaar_id::uuid
-  UNION
-  SELECT bazaars.next_bazaar_id FROM bazaars JOIN later_bazaars ON later_bazaars.id = bazaars.id
+-- Follows each item through the bazaars that it was carried over to.
+WITH RECURSIVE lineage AS (
+  SELECT id AS original_id, id, bazaar_id, vendor_id, item_no, status
+  FROM items WHERE items.id = ANY (@item_ids::uuid[])
+  UNION ALL
+  SELECT lineage.original_id, copies.id, copies.bazaar_id, copies.vendor_id, copies.item_no, copies.status
+  FROM lineage
+  JOIN bazaars ON bazaars.id = lineage.bazaar_id
+  JOIN vendors ON vendors.bazaar_id = bazaars.next_bazaar_id AND vendors.source_vendor_id = lineage.vendor_id
+  JOIN items AS copies ON copies.vendor_id = vendors.id AND copies.item_no = lineage.item_no
+  WHERE copies.is_carried AND copies.deleted_at IS NULL
 )
-SELECT originals.id AS original_id, copies.id, copies.status
-FROM items AS originals
-JOIN vendors AS original_vendors ON original_vendors.id = originals.vendor_id
-JOIN vendors ON vendors.number = original_vendors.number AND vendors.deleted_at IS NULL
-JOIN later_bazaars ON later_bazaars.id = vendors.bazaar_id
-JOIN items AS copies ON copies.vendor_id = vendors.id AND copies.item_no = originals.item_no
-WHERE originals.id = ANY (@item_ids::uuid[]) AND copies.is_carried AND copies.deleted_at IS NULL;
+SELECT original_id, id, status FROM lineage WHERE id <> original_id;
 
 -- name: ListLineVendors :many
 -- For each number its current vendor, or else the one who was deleted last.
