@@ -3,12 +3,16 @@ package pdftest
 
 import (
 	"bytes"
+	"fmt"
 	"os/exec"
 	"path/filepath"
+	"regexp"
 	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
+
+	"tagtill/server/internal/pdf"
 )
 
 // ExtractPages returns the text of each page of document, with the text of one baseline on one line.
@@ -16,6 +20,16 @@ func ExtractPages(tb testing.TB, document []byte) []string {
 	tb.Helper()
 	text := runCommand(tb, document, "pdftotext", "-layout", "-enc", "UTF-8", "-", "-")
 	return strings.Split(strings.TrimSuffix(text, "\f"), "\f")
+}
+
+// LocateWord returns the top left corner of the first occurrence of word, in millimeters.
+func LocateWord(tb testing.TB, document []byte, word string) (x, y float64) {
+	tb.Helper()
+	wordPattern := regexp.MustCompile(`xMin="[^>]*>` + regexp.QuoteMeta(word) + `<`)
+	element := wordPattern.FindString(runCommand(tb, document, "pdftotext", "-bbox", "-", "-"))
+	_, err := fmt.Sscanf(element, `xMin="%f" yMin="%f"`, &x, &y)
+	require.NoError(tb, err, "document has no word %q", word)
+	return x * pdf.MillimetersPerPoint, y * pdf.MillimetersPerPoint
 }
 
 // DecodeBarcodes rasterizes document at 200 dpi and returns the content of its barcodes, in no defined order.
