@@ -69,6 +69,12 @@ func (s *Server) NewInstance(options ...Option) *Server {
 	return startServer(s.t, s.Config, s.Mailbox, options)
 }
 
+// NewSubtestInstance is NewInstance for a subtest, which saves it a database of its own.
+func (s *Server) NewSubtestInstance(t testing.TB) *Server {
+	t.Helper()
+	return startServer(t, s.Config, s.Mailbox, nil)
+}
+
 func startServer(t testing.TB, settings config.Config, mailbox *Mailbox, options []Option) *Server {
 	t.Helper()
 	listener := listenOnLoopback(t)

@@ -107,6 +107,7 @@ func (a *App) RunJobs(ctx context.Context) error {
 		Redis:         a.redis,
 		Queue:         a.queue,
 		MailSender:    mail.NewSender(a.DB, a.config.SMTP, a.logger),
+		Settlements:   a.Services.Settlements,
 		SweepInterval: a.config.SweepInterval,
 		Logger:        a.logger,
 	}.Run(ctx)

@@ -9,7 +9,9 @@ import (
 	"tagtill/server/internal/bazaarcopy"
 	"tagtill/server/internal/catalog"
 	"tagtill/server/internal/httpapi"
+	"tagtill/server/internal/joinpage"
 	"tagtill/server/internal/label"
+	"tagtill/server/internal/report"
 	"tagtill/server/internal/sale"
 	"tagtill/server/internal/settlement"
 	"tagtill/server/internal/support"
@@ -24,6 +26,7 @@ func (a *App) newServices() httpapi.Services {
 	services.Bazaars = bazaar.NewService(a.DB)
 	services.Catalog = catalog.NewService(a.DB)
 	services.Labels = label.NewService(a.DB)
+	services.Reports = report.NewService(a.DB)
 	services.Sales = sale.NewService(a.DB)
 	services.Settlements = settlement.NewService(a.DB)
 	services.Support = support.NewService(a.DB, a.outbox, a.config.SupportEmail)
@@ -42,5 +45,6 @@ func (a *App) newHandler() (http.Handler, error) {
 	if err != nil {
 		return nil, err
 	}
+	router.Get(team.JoinPagePath, joinpage.ServePage)
 	return router, nil
 }

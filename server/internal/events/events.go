@@ -7,6 +7,8 @@ package events
 import (
 	"context"
 	"log/slog"
+	"maps"
+	"slices"
 	"strings"
 	"sync"
 
@@ -41,7 +43,7 @@ func NewBroker(redisClient *redis.Client, namespace string, logger *slog.Logger)
 	}
 }
 
-// Publish signals a topic without waiting for Redis. While Redis is down, other instances miss it.
+// Publish signals a topic without waiting for Redis.
 func (b *Broker) Publish(topic uuid.UUID) {
 	b.signalSubscribers(topic)
 	select {
@@ -68,7 +70,7 @@ func (b *Broker) Subscribe(topics ...uuid.UUID) (signals <-chan struct{}, unsubs
 func (b *Broker) Run(ctx context.Context) {
 	subscription := b.redis.Subscribe(ctx, b.channel)
 	defer subscription.Close()
-	messages := subscription.Channel()
+	messages := subscription.ChannelWithSubscriptions()
 	for {
 		select {
 		case <-ctx.Done():
@@ -76,7 +78,7 @@ func (b *Broker) Run(ctx context.Context) {
 		case topic := <-b.publishQueue:
 			b.sendToRedis(ctx, topic)
 		case message := <-messages:
-			b.receiveFromRedis(message.Payload)
+			b.receiveFromRedis(message)
 		}
 	}
 }
@@ -88,11 +90,25 @@ func (b *Broker) sendToRedis(ctx context.Context, topic uuid.UUID) {
 	}
 }
 
-func (b *Broker) receiveFromRedis(payload string) {
-	senderID, topicText, _ := strings.Cut(payload, " ")
-	if topic, err := uuid.Parse(topicText); err == nil && senderID != b.instanceID {
-		b.signalSubscribers(topic)
+func (b *Broker) receiveFromRedis(received any) {
+	switch message := received.(type) {
+	case *redis.Message:
+		senderID, topicText, _ := strings.Cut(message.Payload, " ")
+		if topic, err := uuid.Parse(topicText); err == nil && senderID != b.instanceID {
+			b.signalSubscribers(topic)
+		}
+	case *redis.Subscription:
+		// Any topic may have been signaled while this instance was not subscribed.
+		for _, topic := range b.listTopics() {
+			b.signalSubscribers(topic)
+		}
 	}
+}
+
+func (b *Broker) listTopics() []uuid.UUID {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	return slices.Collect(maps.Keys(b.subscribersByTopic))
 }
 
 func (b *Broker) signalSubscribers(topic uuid.UUID) {

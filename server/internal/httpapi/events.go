@@ -17,7 +17,7 @@ const (
 	closeCodeUnauthenticated = 4401
 	closeCodeNotMember       = 4404
 
-	maxSocketMessageBytes = 4096
+	maxSocketMessageBytes = 1024
 	socketIOTimeout       = 10 * time.Second
 	// Proxies commonly close a connection after 60 idle seconds.
 	pingInterval = 20 * time.Second

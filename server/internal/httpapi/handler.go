@@ -15,6 +15,7 @@ import (
 	"tagtill/server/internal/database"
 	"tagtill/server/internal/events"
 	"tagtill/server/internal/label"
+	"tagtill/server/internal/report"
 	"tagtill/server/internal/sale"
 	"tagtill/server/internal/settlement"
 	"tagtill/server/internal/support"
@@ -29,6 +30,7 @@ type Services struct {
 	Bazaars      *bazaar.Service
 	Catalog      *catalog.Service
 	Labels       *label.Service
+	Reports      *report.Service
 	Sales        *sale.Service
 	Settlements  *settlement.Service
 	Support      *support.Service

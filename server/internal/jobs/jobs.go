@@ -9,12 +9,14 @@ import (
 	"log/slog"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/hibiken/asynq"
 	"github.com/redis/go-redis/v9"
 	"github.com/robfig/cron/v3"
 
 	"tagtill/server/internal/database"
 	"tagtill/server/internal/mail"
+	"tagtill/server/internal/settlement"
 	"tagtill/server/internal/tasks"
 )
 
@@ -27,10 +29,11 @@ const (
 
 // Runner holds what the jobs need.
 type Runner struct {
-	DB         *database.DB
-	Redis      *redis.Client
-	Queue      *tasks.Queue
-	MailSender *mail.Sender
+	DB          *database.DB
+	Redis       *redis.Client
+	Queue       *tasks.Queue
+	MailSender  *mail.Sender
+	Settlements *settlement.Service
 	// SweepInterval is the period at which work whose task failed or was lost is enqueued again.
 	SweepInterval time.Duration
 	Logger        *slog.Logger
@@ -41,6 +44,7 @@ func (r Runner) Run(ctx context.Context) error {
 	handlers := asynq.NewServeMux()
 	handlers.Use(r.discardFailedTask)
 	handlers.HandleFunc(tasks.TypeDeliverMail, r.deliverMail)
+	handlers.HandleFunc(tasks.TypeGenerateSettlements, r.generateSettlements)
 	worker := asynq.NewServerFromRedisClient(r.Redis, asynq.Config{
 		Concurrency:       workerConcurrency,
 		Queues:            map[string]int{r.Queue.Name(): 1},
@@ -56,6 +60,7 @@ func (r Runner) Run(ctx context.Context) error {
 	cronLogger := cron.PrintfLogger(slog.NewLogLogger(r.Logger.Handler(), slog.LevelError))
 	scheduler := cron.New(cron.WithChain(cron.SkipIfStillRunning(cronLogger), cron.Recover(cronLogger)))
 	scheduler.Schedule(cron.Every(r.SweepInterval), r.newCronJob(ctx, "enqueue due mail", r.enqueueDueMail))
+	scheduler.Schedule(cron.Every(r.SweepInterval), r.newCronJob(ctx, "enqueue outdated settlements", r.enqueueOutdatedSettlements))
 	scheduler.Schedule(cron.Every(cleanupInterval), r.newCronJob(ctx, "delete expired rows", r.deleteExpiredRows))
 	scheduler.Start()
 
@@ -92,6 +97,22 @@ func (r Runner) enqueueDueMail(ctx context.Context) error {
 	hasDueMail, err := r.DB.HasDueOutboxMail(ctx)
 	if hasDueMail {
 		r.Queue.EnqueueMailDelivery()
+	}
+	return err
+}
+
+func (r Runner) generateSettlements(ctx context.Context, task *asynq.Task) error {
+	bazaarID, err := uuid.ParseBytes(task.Payload())
+	if err != nil {
+		return fmt.Errorf("parse bazaar id %q: %w", task.Payload(), err)
+	}
+	return r.Settlements.GenerateIfOutdated(ctx, bazaarID)
+}
+
+func (r Runner) enqueueOutdatedSettlements(ctx context.Context) error {
+	bazaarIDs, err := r.Settlements.ListOutdatedAutomaticBazaars(ctx)
+	for _, bazaarID := range bazaarIDs {
+		r.Queue.EnqueueSettlementGeneration(bazaarID)
 	}
 	return err
 }
