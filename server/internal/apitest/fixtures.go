@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"maps"
 	"net/http"
+	"slices"
 	"sync"
 
 	"github.com/google/uuid"
@@ -101,4 +102,19 @@ func (s *Server) RaceForLock(bazaarID uuid.UUID, requests ...func() Response) []
 	require.NoError(s.t, tx.Rollback(ctx))
 	group.Wait()
 	return responses
+}
+
+// ListMemberships returns the first page of the team.
+func (c *Client) ListMemberships(bazaarID uuid.UUID) []api.Membership {
+	c.server.t.Helper()
+	return Decode[api.MembershipList](c.Get(BuildPath(bazaarID, "memberships")), http.StatusOK).Data
+}
+
+// FindMembershipPath returns the path of member's active membership.
+func (c *Client) FindMembershipPath(bazaarID uuid.UUID, member *Client) string {
+	c.server.t.Helper()
+	memberships := c.ListMemberships(bazaarID)
+	index := slices.IndexFunc(memberships, func(m api.Membership) bool { return m.UserID != nil && *m.UserID == member.User.ID })
+	require.NotEqual(c.server.t, -1, index, "%s is not a member", member.User.DisplayName)
+	return BuildPath(bazaarID, "memberships", memberships[index].ID)
 }

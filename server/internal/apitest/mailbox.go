@@ -6,6 +6,7 @@ import (
 	"mime/quotedprintable"
 	"net"
 	"net/mail"
+	"regexp"
 	"strings"
 	"sync"
 	"sync/atomic"
@@ -20,6 +21,13 @@ type Mail struct {
 	Header  mail.Header
 	Subject string
 	Body    string
+}
+
+var codePattern = regexp.MustCompile(`(?m)^\w{4}-\w{4}-\w{4}$`)
+
+// FindCode returns the invitation or reset code in the body, or "".
+func (m Mail) FindCode() string {
+	return codePattern.FindString(m.Body)
 }
 
 // Mailbox is an SMTP server that keeps what it receives.
