@@ -1,0 +1,183 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  addItem,
+  pressKeys,
+  renderRegister,
+  scanText,
+  seedCatalog,
+  setOffline,
+} from '../../../dev/testing/checkout';
+import {
+  openDestination,
+  pressButton,
+  renderApp,
+  setUpMemoryServer,
+} from '../../../dev/testing/renderApp';
+import * as lineView from './line.view';
+
+const server = setUpMemoryServer();
+
+describe('the cart', () => {
+  it('puts a removed line back', async () => {
+    const { bazaar, jacket } = seedCatalog(server());
+    await renderRegister(server(), bazaar);
+    await addItem(jacket);
+    await pressButton('Remove Rain jacket');
+    await screen.findByLabelText('0 items, total €0.00');
+
+    await pressButton('Put back');
+
+    expect(await screen.findByLabelText('1 item, total €4.50')).toBeOnTheScreen();
+  });
+
+  it('changes the price of a line with allowPriceOverride', async () => {
+    const { bazaar, bike } = seedCatalog(server(), { allowPriceOverride: true });
+    await renderRegister(server(), bazaar);
+    await addItem(bike);
+
+    await pressButton('Change the price of Balance bike');
+    await pressKeys('17.5');
+    await pressButton('Set price');
+
+    expect(await screen.findByLabelText('1 item, total €17.50')).toBeOnTheScreen();
+    expect(screen.getByText('0009001 · Label €20.00')).toBeOnTheScreen();
+  });
+
+  it('offers no price change by default', async () => {
+    const { bazaar, bike } = seedCatalog(server());
+    await renderRegister(server(), bazaar);
+
+    await addItem(bike);
+
+    expect(screen.queryByLabelText(/Change the price/)).toBeNull();
+  });
+
+  describe('with 200 lines', () => {
+    async function renderFullCart() {
+      const catalog = seedCatalog(server());
+      const items = Array.from({ length: 200 }, () => server().seedItem(catalog.bazaar.id));
+      await renderRegister(server(), catalog.bazaar);
+      items.forEach(({ code }) => scanText(code));
+      await screen.findByText('200 items');
+      return catalog;
+    }
+
+    it('mounts only the rows near the viewport', async () => {
+      await renderFullCart();
+
+      expect(screen.getAllByLabelText(/^Remove /).length).toBeLessThan(40);
+    });
+
+    it('renders only the new line and the one that leaves the top card', async () => {
+      const { jacket } = await renderFullCart();
+      const captionSpy = jest.spyOn(lineView, 'getLineCaption');
+
+      await addItem(jacket);
+
+      const actual = captionSpy.mock.calls.map(([line]) => line.item?.description).sort();
+      expect(actual).toEqual(['Item 200', 'Rain jacket']);
+    });
+  });
+});
+
+describe('no-code mode', () => {
+  async function typeLine(vendorNumber: string, price: string) {
+    await renderRegister(server(), seedCatalog(server(), { scanMode: 'none' }).bazaar);
+    await pressKeys(vendorNumber);
+    await pressButton('Next');
+    await pressKeys(price);
+  }
+
+  it('adds a line from a vendor number and a price', async () => {
+    await typeLine('42', '3');
+
+    await pressButton('Add');
+
+    expect(await screen.findByLabelText('1 item, total €3.00')).toBeOnTheScreen();
+  });
+
+  it('charges a line that is typed but not added', async () => {
+    await typeLine('42', '3');
+
+    await pressButton('Pay cash');
+
+    expect(await screen.findByLabelText('Total €3.00')).toBeOnTheScreen();
+  });
+
+  it('names the step for a price that is no multiple of it', async () => {
+    await typeLine('42', '4.55');
+
+    await pressButton('Add');
+
+    expect(await screen.findByText('Use steps of €0.10.')).toBeOnTheScreen();
+    expect(screen.getByText('€4.55')).toBeOnTheScreen();
+  });
+
+  it('sells for an unknown vendor after a confirmation', async () => {
+    await typeLine('777', '3');
+    await pressButton('Add');
+
+    await pressButton('Sell anyway');
+
+    expect(await screen.findByLabelText('Remove Vendor 777')).toBeOnTheScreen();
+  });
+});
+
+describe('the register', () => {
+  it('waits for the sale to open', async () => {
+    await renderRegister(server(), seedCatalog(server(), { status: 'setup' }).bazaar);
+
+    expect(await screen.findByText('The sale is not open yet')).toBeOnTheScreen();
+  });
+
+  it('shows the progress of the first catalog download', async () => {
+    server().delayCalls('GET /bazaars/:bazaarId/catalog', new Promise(() => undefined));
+    await renderApp(server(), seedCatalog(server()));
+
+    await openDestination('Register');
+
+    expect(await screen.findByLabelText('Saving items for offline use')).toBeOnTheScreen();
+  });
+
+  it('keeps the screen awake until another tab opens', async () => {
+    const { wakeLock } = await renderRegister(server());
+    expect(wakeLock.acquireLock).toHaveBeenCalledTimes(1);
+
+    await openDestination('Overview');
+
+    expect(wakeLock.releaseLock).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports its float and its closing count', async () => {
+    await renderRegister(server());
+
+    await pressButton('Register options');
+    await pressButton('Enter the float');
+    await pressKeys('150');
+    await pressButton('Save float');
+    await pressButton('Register options');
+    await pressButton(/Close this register/);
+    await pressKeys('149.5');
+    await pressButton('Save count and close');
+
+    const expected = [{ floatCents: 15_000, countedCents: 14_950, isSyncComplete: true }];
+    await waitFor(() => expect(server().records.registers).toMatchObject(expected));
+  });
+
+  it('sells after being reopened offline only once the server knows', async () => {
+    const services = await renderRegister(server());
+    await pressButton('Register options');
+    await pressButton(/Close this register/);
+    await pressButton('Close without counting');
+    await waitFor(() => expect(server().records.registers).toMatchObject([{ isSelling: false }]));
+    await setOffline(services, true);
+
+    await pressButton('Reopen register');
+    scanText('0042017');
+    await screen.findByText('Connect once to start selling. Not added.');
+    await setOffline(services, false);
+
+    expect(await screen.findByLabelText('0 items, total €0.00')).toBeOnTheScreen();
+  });
+});

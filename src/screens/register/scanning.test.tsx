@@ -1,0 +1,199 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import {
+  addItem,
+  pressKeys,
+  renderRegister,
+  scanText,
+  seedCatalog,
+  setOffline,
+} from '../../../dev/testing/checkout';
+import { createFakeServices } from '../../../dev/testing/fakeServices';
+import { pressButton, setUpMemoryServer } from '../../../dev/testing/renderApp';
+
+const server = setUpMemoryServer();
+
+describe('laser scanning', () => {
+  it.each([
+    ['CR', ['0042017', '0042018']],
+    ['CR LF', ['0042017', '', '0042018', '']],
+    ['CR, with clear() ignored', ['0042017', '00420170042018']],
+    ['CR LF, with clear() ignored', ['0042017', '0042017', '00420170042018', '00420170042018']],
+    ['LF as a character', ['0042017\n0042018\n']],
+  ])('adds two scans with no render between them, ended by %s', async (_, submissions) => {
+    await renderRegister(server());
+    const { onSubmitEditing } = screen.getByLabelText('Scanner input').props;
+
+    act(() => submissions.forEach((text) => onSubmitEditing({ nativeEvent: { text } })));
+
+    expect(await screen.findByLabelText('2 items, total €7.50')).toBeOnTheScreen();
+    expect(screen.queryByText(/Not added/)).toBeNull();
+  });
+
+  it.each([']C00042017', "àà'éà&è", '٠٠٤٢٠١٧'])('adds 0042017 for the scan %s', async (text) => {
+    await renderRegister(server());
+
+    scanText(text);
+
+    expect(await screen.findByText('Rain jacket')).toBeOnTheScreen();
+  });
+
+  it('shows the item of a short code from a hardware keyboard before adding it', async () => {
+    await renderRegister(server());
+
+    scanText('42-17');
+
+    expect(await screen.findByText('Rain jacket')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Remove Rain jacket', { hidden: true })).toBeNull();
+  });
+
+  it('announces an added line', async () => {
+    const { bazaar, jacket } = seedCatalog(server());
+    await renderRegister(server(), bazaar);
+
+    await addItem(jacket);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Added Rain jacket, €4.50',
+    );
+  });
+
+  it('plays different feedback for an accepted and a refused scan', async () => {
+    const { scanFeedback } = await renderRegister(server());
+
+    scanText('0042017');
+    scanText('0042017');
+
+    await screen.findByText('Already in the cart. Not added.');
+    const expected = [['accepted'], ['refused']];
+    expect(scanFeedback.playSound.mock.calls).toEqual(expected);
+    expect(scanFeedback.playVibration.mock.calls).toEqual(expected);
+  });
+
+  it.each([
+    ['a sold item', '0042017', 'Already sold. Not added.'],
+    ['a withdrawn item', '0042018', 'Withdrawn. Not added.'],
+    ['an unknown code', '0042999', 'No item with code 0042999 was found.'],
+    ['a manufacturer’s barcode', '4006381333931', /not a bazaar label/],
+  ])('refuses %s', async (_, text, expected) => {
+    const { bazaar, jacket, boots } = seedCatalog(server());
+    server().seedSale(bazaar.id, [jacket]);
+    server().updateItem(boots.id, { status: 'withdrawn' });
+    await renderRegister(server(), bazaar);
+
+    scanText(text);
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+    expect(screen.getByLabelText('0 items, total €0.00')).toBeOnTheScreen();
+  });
+});
+
+describe('an item that is newer than the catalog', () => {
+  it('is fetched and added online', async () => {
+    const { bazaar } = seedCatalog(server());
+    await renderRegister(server(), bazaar);
+    server().refuseCalls('GET /bazaars/:bazaarId/catalog', 429, 'rate_limited');
+    server().seedItem(bazaar.id, { code: '0042019', priceCents: 600 });
+
+    scanText('0042019');
+
+    expect(await screen.findByLabelText('1 item, total €6.00')).toBeOnTheScreen();
+  });
+
+  it('can be sold offline as a manual line for its vendor', async () => {
+    await setOffline(await renderRegister(server()), true);
+
+    scanText('0042019');
+    await pressButton('Enter a price for vendor 42');
+    await pressKeys('6');
+    await pressButton('Add to cart');
+
+    expect(await screen.findByLabelText('Remove Vendor 42')).toBeOnTheScreen();
+    expect(screen.getByLabelText('1 item, total €6.00')).toBeOnTheScreen();
+  });
+});
+
+describe('camera scanning', () => {
+  it('adds one line for 30 reads with one misread', async () => {
+    await renderRegister(server(), seedCatalog(server(), { scanMode: 'camera' }).bazaar);
+    await pressButton('Scan');
+    const { onCodeScanned } = (await screen.findByTestId('viewfinder')).props;
+
+    for (let index = 0; index < 30; index += 1) {
+      onCodeScanned(index === 12 ? '0042018' : '0042017');
+    }
+
+    expect(await screen.findByLabelText('1 item, total €4.50')).toBeOnTheScreen();
+    expect(screen.queryByText(/Not added/)).toBeNull();
+    expect(screen.getByTestId('viewfinder')).toBeOnTheScreen();
+  });
+
+  it('turns the torch on', async () => {
+    await renderRegister(server(), seedCatalog(server(), { scanMode: 'camera' }).bazaar);
+    await pressButton('Scan');
+
+    await pressButton('Turn torch on');
+
+    expect(screen.getByTestId('viewfinder')).toHaveProp('isTorchOn', true);
+  });
+
+  describe('without the permission', () => {
+    async function renderDeniedCamera() {
+      const services = createFakeServices({ apiUrl: server().url });
+      services.camera.getPermission.mockResolvedValue('denied');
+      return renderRegister(
+        server(),
+        seedCatalog(server(), { scanMode: 'camera' }).bazaar,
+        services,
+      );
+    }
+
+    it('links to the system settings', async () => {
+      const services = await renderDeniedCamera();
+
+      await pressButton('Open settings');
+
+      expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
+    });
+
+    it('accepts a laser scan', async () => {
+      await renderDeniedCamera();
+
+      scanText('0042017');
+
+      expect(await screen.findByText('Rain jacket')).toBeOnTheScreen();
+    });
+  });
+});
+
+describe('entry without a scan', () => {
+  it('adds a code from the keypad after showing its description and price', async () => {
+    await renderRegister(server());
+    await pressButton('Type code');
+
+    await pressKeys('42/17');
+    await screen.findByText('Rain jacket');
+    expect(screen.getByText('€4.50')).toBeOnTheScreen();
+    await pressButton('Add to cart');
+
+    expect(await screen.findByLabelText('1 item, total €4.50')).toBeOnTheScreen();
+  });
+
+  it('finds the item of a torn label offline, by vendor and description', async () => {
+    const { bazaar } = seedCatalog(server());
+    server().seedItem(bazaar.id, { code: '0042001', description: 'Regenjacke', priceCents: 700 });
+    server().seedItem(bazaar.id, { code: '0009002', description: 'Strickjacke' });
+    await setOffline(await renderRegister(server(), bazaar), true);
+
+    await pressButton('Find item');
+    await pressButton('Vendor');
+    await pressKeys('42');
+    await pressButton('Show items');
+    fireEvent.changeText(await screen.findByLabelText('Search items'), 'jacke');
+    await waitFor(() => expect(screen.queryAllByText(/Winter boots|Strickjacke/).length).toBe(0));
+    fireEvent.press(screen.getByText('Regenjacke'));
+
+    expect(await screen.findByLabelText('1 item, total €7.00')).toBeOnTheScreen();
+  });
+});
