@@ -4,6 +4,8 @@ import { ItemFormScreen } from '../screens/items/ItemFormScreen';
 import { ItemsScreen } from '../screens/items/ItemsScreen';
 import { LabelItemPickerScreen } from '../screens/labels/LabelItemPickerScreen';
 import { LabelPrintScreen, LabelsScreen } from '../screens/labels/LabelsScreen';
+import { PickupScreen } from '../screens/pickup/PickupScreen';
+import { VendorPickupScreen } from '../screens/pickup/VendorPickupScreen';
 import { VendorPortalScreen } from '../screens/portal/VendorPortalScreen';
 import { VendorDetailScreen } from '../screens/vendors/VendorDetailScreen';
 import { VendorFormScreen } from '../screens/vendors/VendorFormScreen';
@@ -30,7 +32,7 @@ export const catalogStackScreens: StackScreenTable<CatalogStackRoutes> = {
   Import: { component: ImportScreen, roles: INTAKE_ROLES },
   LabelPrint: { component: LabelPrintScreen, roles: INTAKE_ROLES, module: 'useLabels' },
   LabelItemPicker: { component: LabelItemPickerScreen, roles: INTAKE_ROLES, module: 'useLabels' },
-  Pickup: { component: () => null, roles: INTAKE_ROLES },
-  VendorPickup: { component: () => null, roles: INTAKE_ROLES },
+  Pickup: { component: PickupScreen, roles: INTAKE_ROLES },
+  VendorPickup: { component: VendorPickupScreen, roles: INTAKE_ROLES },
   VendorPortal: { component: VendorPortalScreen, roles: ['organizer'], module: 'useVendorPortal' },
 };

@@ -1,0 +1,128 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { renderVendorDetail, seedIntake } from '../../../dev/testing/intake';
+import {
+  fillField,
+  openDestination,
+  pressButton,
+  restartApp,
+  setUpMemoryServer,
+} from '../../../dev/testing/renderApp';
+
+const getServer = setUpMemoryServer();
+const BATCH_ROUTE = 'POST /bazaars/:bazaarId/items/batch';
+
+async function renderItemEntry(bazaarFields?) {
+  const services = await renderVendorDetail(
+    getServer(),
+    seedIntake(getServer(), bazaarFields).bazaar,
+  );
+  await pressButton('Add items');
+  await screen.findByRole('heading', { name: 'Add items' });
+  return services;
+}
+
+async function submitEntry(description: string, quantity = '1') {
+  await fillField('Description', description);
+  await fillField('Price', '4,50');
+  await fillField('Quantity', quantity);
+  fireEvent(screen.getByLabelText('Price'), 'submitEditing');
+}
+
+async function enterItem(description: string, quantity?: string) {
+  await submitEntry(description, quantity);
+  await waitFor(() => expect(screen.getByLabelText('Description')).toHaveDisplayValue(''));
+}
+
+function getSavedDescriptions() {
+  return getServer()
+    .records.items.slice(2)
+    .map(({ description }) => description);
+}
+
+describe('Batch entry', () => {
+  it('shows a code for each of several identical items', async () => {
+    await renderItemEntry();
+
+    await enterItem('Bodysuit', '2');
+
+    expect(await screen.findByText('0042004')).toBeVisible();
+    expect(screen.getByText('0042003')).toBeVisible();
+  });
+
+  it('takes the next item while the previous one is being saved, and keeps their order', async () => {
+    let releaseCalls;
+    getServer().delayCalls(BATCH_ROUTE, new Promise((resolve) => (releaseCalls = resolve)));
+    await renderItemEntry();
+
+    await enterItem('Hat');
+    await enterItem('Scarf');
+    releaseCalls();
+
+    await screen.findByText('0042004');
+    expect(getSavedDescriptions()).toEqual(['Hat', 'Scarf']);
+  });
+
+  it('saves the items entered offline when the connection returns', async () => {
+    const services = await renderItemEntry();
+    act(() => services.network.setOffline(true));
+    await enterItem('Hat');
+    await screen.findByText('1 item is not saved yet');
+
+    act(() => services.network.setOffline(false));
+
+    expect(await screen.findByText('0042003')).toBeVisible();
+  });
+
+  it('keeps an unsaved item across a restart', async () => {
+    getServer().refuseCalls(BATCH_ROUTE, 429, 'rate_limited');
+    const services = await renderItemEntry();
+    await enterItem('Hat');
+    await screen.findByText('1 item is not saved yet');
+    getServer().clearFaults();
+
+    await restartApp(services);
+    await openDestination('Items');
+    await pressButton(/1 item is not saved yet/);
+
+    expect(await screen.findByText('0042003')).toBeVisible();
+  });
+
+  it('saves an item once when the first response is lost', async () => {
+    getServer().dropResponses(BATCH_ROUTE);
+    await renderItemEntry();
+
+    await enterItem('Hat');
+
+    await waitFor(() => expect(getServer().getRequests(BATCH_ROUTE).length).toBeGreaterThan(1));
+    expect(getSavedDescriptions()).toEqual(['Hat']);
+  });
+
+  it('returns a refused entry to the form', async () => {
+    getServer().refuseCalls(BATCH_ROUTE, 409, 'item_limit_reached');
+    await renderItemEntry();
+    await enterItem('Hat', '3');
+
+    await pressButton(/more items than this bazaar allows/);
+
+    expect(await screen.findByDisplayValue('Hat')).toBeVisible();
+    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('3');
+  });
+
+  it('limits the quantity to what maxItemsPerVendor leaves', async () => {
+    await renderItemEntry({ maxItemsPerVendor: 5 });
+
+    await submitEntry('Hat', '4');
+
+    expect(await screen.findByHintText('Enter a whole number from 1 to 3.')).toHaveDisplayValue(
+      '4',
+    );
+  });
+
+  it('replaces the form with a notice at maxItemsPerVendor', async () => {
+    await renderItemEntry({ maxItemsPerVendor: 2 });
+
+    expect(await screen.findByText('This vendor’s list is full')).toBeVisible();
+    expect(screen.queryByLabelText('Description')).toBeNull();
+  });
+});
