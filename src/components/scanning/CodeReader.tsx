@@ -45,6 +45,7 @@ export function CodeReader({
   const { showError } = useToast();
   const { typedText } = reader;
   const cameraState = isCameraHidden ? 'closed' : reader.cameraState;
+  const acceptsLaser = scanMode === 'laser' || (scanMode === 'camera' && cameraState !== 'open');
 
   function handleScan(text: string): void {
     const code = parseFullCode(text);
@@ -59,7 +60,7 @@ export function CodeReader({
 
   return (
     <>
-      {scanMode !== 'none' && typedText === null && !isScannerPaused && (
+      {acceptsLaser && typedText === null && !isScannerPaused && (
         <ScannerField onScan={handleScan} />
       )}
       {cameraState === 'open' && <CameraPanel onScan={handleScan} onClose={reader.closeCamera} />}
