@@ -1,11 +1,16 @@
 import { i18n } from '../../i18n';
-import type { CartItem, LocalItem } from '../../storage/types';
+import type { LocalItem } from '../../storage/types';
 import type { Formatter } from '../../utils/formatter';
 import { joinCaption } from '../../utils/text';
 
+/** Returns `Size 104`. */
+export function formatSize(size: string | null | undefined): string | undefined {
+  return size ? i18n.t('register:item.size', { size }) : undefined;
+}
+
 /** Returns `0042017 · Size 104`. */
-export function getItemCaption({ code, size }: CartItem): string {
-  return joinCaption(code, size && i18n.t('register:item.size', { size }));
+export function getItemCaption({ code, size }: { code: string; size?: string | null }): string {
+  return joinCaption(code, formatSize(size));
 }
 
 /** Returns the time alone for a `timestamp` on the day of `now`, and otherwise the date too. */
