@@ -94,6 +94,11 @@ module.exports = defineConfig(
     },
   },
   {
+    files: ['e2e/support/*.ts'],
+    // A Playwright fixture must destructure its first parameter, and its `use` is no React hook.
+    rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
+  },
+  {
     files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },

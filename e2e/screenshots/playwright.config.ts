@@ -1,0 +1,15 @@
+import { defineConfig } from '@playwright/test';
+
+import baseConfig from '../../playwright.config';
+import type { TestOptions } from '../support/fixtures';
+
+export default defineConfig<TestOptions>(baseConfig, {
+  testDir: '.',
+  testIgnore: [],
+  timeout: 300_000,
+  use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
+  projects: [
+    { name: 'en' },
+    { name: 'de', use: { language: 'de', locale: 'de-DE', viewport: { width: 360, height: 640 } } },
+  ],
+});
