@@ -1,3 +1,5 @@
+import { CarryOverScreen } from '../screens/bazaars/CarryOverScreen';
+import { CopyBazaarScreen } from '../screens/bazaars/CopyBazaarScreen';
 import { EditBazaarScreen } from '../screens/bazaars/EditBazaarScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { InviteMemberScreen } from '../screens/team/InviteMemberScreen';
@@ -13,6 +15,7 @@ export const accountTabScreens: TabScreenTable<AccountTabRoutes> = {
 
 export const accountStackScreens: StackScreenTable<AccountStackRoutes> = {
   BazaarForm: { component: EditBazaarScreen, roles: ['organizer'] },
-  CopyBazaar: { component: () => null, roles: ['organizer'] },
+  CopyBazaar: { component: CopyBazaarScreen, roles: ['organizer'] },
+  CarryOver: { component: CarryOverScreen, roles: ['organizer'] },
   InviteMember: { component: InviteMemberScreen, roles: ['organizer'] },
 };

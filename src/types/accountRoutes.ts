@@ -1,3 +1,5 @@
+import type { BazaarCopy } from '../api/generated';
+
 export interface AccountTabRoutes {
   Overview: undefined;
   Team: undefined;
@@ -6,6 +8,7 @@ export interface AccountTabRoutes {
 export interface AccountStackRoutes {
   BazaarForm: undefined;
   CopyBazaar: undefined;
+  CarryOver: { copy: BazaarCopy };
   InviteMember: undefined;
 }
 

@@ -13,6 +13,7 @@ interface FormScreenProps<Values extends FieldValues> extends ScreenHeaderProps 
   form: AppForm<Values>;
   submitLabel?: string;
   submitIcon?: LucideIcon;
+  isSubmitDisabled?: boolean;
   /** Set it to false for a form that keeps a draft, or whose input is not worth a question. */
   hasDiscardPrompt?: boolean;
   children: ReactNode;
@@ -22,6 +23,7 @@ export function FormScreen<Values extends FieldValues>({
   form,
   submitLabel,
   submitIcon,
+  isSubmitDisabled,
   hasDiscardPrompt = true,
   ...screenProps
 }: FormScreenProps<Values>): ReactElement {
@@ -36,6 +38,7 @@ export function FormScreen<Values extends FieldValues>({
           label={submitLabel ?? t('actions.save')}
           icon={submitIcon}
           isLoading={isSubmitting}
+          isDisabled={isSubmitDisabled}
           onPress={form.submitForm}
         />
       }

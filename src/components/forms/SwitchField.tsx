@@ -4,13 +4,19 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { SwitchRow } from '../common/SwitchRow';
 import type { FieldProps } from './FieldFrame';
 
+interface SwitchFieldProps<Values extends FieldValues> extends FieldProps<Values> {
+  isDisabled?: boolean;
+  onValueChange?: (value: boolean) => void;
+}
+
 export function SwitchField<Values extends FieldValues>({
   control,
   name,
   label,
   hint,
   isDisabled,
-}: FieldProps<Values> & { isDisabled?: boolean }): ReactElement {
+  onValueChange,
+}: SwitchFieldProps<Values>): ReactElement {
   const {
     field: { value, onChange },
   } = useController({ control, name });
@@ -19,7 +25,10 @@ export function SwitchField<Values extends FieldValues>({
       label={label}
       description={hint}
       value={value}
-      onChange={onChange}
+      onChange={(isOn) => {
+        onChange(isOn);
+        onValueChange?.(isOn);
+      }}
       isDisabled={isDisabled}
     />
   );

@@ -17,10 +17,11 @@ import {
 } from '../../utils/fieldSchemas';
 import type { Formatter } from '../../utils/formatter';
 import type { BazaarFormValues, Schedule } from './bazaar.model';
+import type { CopyFormValues } from './copy.model';
 
 const PRICE_STEP_LIMITS: AmountLimits = { minCents: 10, maxCents: 10_000, stepCents: 10 };
 
-export const scheduleFields = {
+const scheduleFields = {
   startsAt: string().required(),
   endsAt: string()
     .required()
@@ -58,3 +59,12 @@ export function createBazaarSchema(formatter: Formatter): ObjectSchema<BazaarFor
     maxVendorCount: createIntegerSchema({ min: 1, max: 9999 }),
   });
 }
+
+export const copySchema: ObjectSchema<CopyFormValues> = object({
+  ...scheduleFields,
+  name: nameSchema,
+  includeTeam: boolean().required(),
+  includeVendors: boolean().required(),
+  includeUnsoldItems: boolean().required(),
+  openImmediately: boolean().required(),
+});

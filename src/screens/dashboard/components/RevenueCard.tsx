@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { Summary } from '../../../api/generated';
 import { AppText, Card, FittedText, Skeleton, StatusBadge } from '../../../components';
+import { HourlyRevenueChart } from '../../../components/charts/HourlyRevenueChart';
 import { useBazaar } from '../../../hooks/useBazaar';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { createStylesHook, useTheme } from '../../../theme';
@@ -58,6 +59,7 @@ function RevenueFigures({ summary }: { summary: Summary }): ReactElement {
         <FittedText variant="figure">{formatAmount(summary.todayRevenueCents)}</FittedText>
         {caption !== undefined && <AppText color="secondary">{caption}</AppText>}
       </View>
+      <HourlyRevenueChart hours={summary.todayRevenueByHour} size="compact" />
     </View>
   );
 }
