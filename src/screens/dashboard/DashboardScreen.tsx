@@ -6,8 +6,11 @@ import { AppButton, Banner, ErrorState, StaleDataBanner, TabScreen } from '../..
 import { useServices } from '../../context/ServicesContext';
 import { useBazaar } from '../../hooks/useBazaar';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { TabScreenProps } from '../../types/navigation';
 import { NextBazaarBanner } from '../bazaars/components/NextBazaarBanner';
+import { SyncBanner } from '../register/components/SyncBanner';
+import { RegisterSummaryList } from '../registers/components/RegisterSummaryList';
 import { BazaarChip } from './components/BazaarChip';
 import { ClosingSteps } from './components/ClosingSteps';
 import { CountCards } from './components/CountCards';
@@ -22,6 +25,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Overview'>): Rea
   const { clock } = useServices();
   const { formatWeekday } = useFormatter();
   const { role, status } = useBazaar();
+  const { unsyncedCount } = useSyncStatus();
   const mainAction = useMainAction();
   const query = useSummary();
   const summary = query.data;
@@ -39,6 +43,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Overview'>): Rea
       onRefresh={query.refetch}
     >
       {summary && <StaleDataBanner query={query} />}
+      {unsyncedCount > 0 && <SyncBanner />}
       <NextBazaarBanner />
       {isOrganizer && summary && summary.conflictCount > 0 && (
         <Banner
@@ -64,6 +69,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Overview'>): Rea
         </>
       )}
       {isOrganizer && <Shortcuts />}
+      {isOrganizer && status !== 'setup' && <RegisterSummaryList />}
       {role !== 'helper' && !hasClosed && <OfflineReadiness />}
     </TabScreen>
   );

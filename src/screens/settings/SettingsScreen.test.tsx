@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { renderRegister, seedCatalog, sellItem } from '../../../dev/testing/checkout';
 import {
   fillField,
   openDestination,
@@ -67,6 +68,18 @@ describe('Settings', () => {
     await pressButton('Sign out');
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
+  });
+
+  it('warns before signing out with an unsynced sale', async () => {
+    getServer().dropRequests('POST /sales');
+    const { bazaar, jacket } = seedCatalog(getServer());
+    await renderRegister(getServer(), bazaar);
+    await sellItem(jacket);
+    await openDestination('Settings');
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/1 sale has not been uploaded yet/)).toBeVisible();
   });
 
   it('warns before signing out while offline', async () => {
