@@ -2,7 +2,6 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { LucideIcon } from 'lucide-react-native';
 import {
   useContext,
-  type ComponentProps,
   type ReactElement,
   type ReactNode,
   type Ref,
@@ -50,7 +49,7 @@ export function AppInput({
   return (
     <View>
       <TextInput
-        ref={ref as ComponentProps<typeof TextInput>['ref']}
+        ref={ref}
         mode="outlined"
         aria-label={label}
         error={hasError}

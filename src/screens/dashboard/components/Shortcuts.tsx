@@ -27,7 +27,7 @@ export function Shortcuts(): ReactElement {
         label: t(labelKey),
         icon,
         tone,
-        onPress: () => {
+        onPress: (): void => {
           openTab(name);
         },
       };
