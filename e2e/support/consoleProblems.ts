@@ -6,6 +6,8 @@ const IGNORED_MESSAGES = [
   /^WebSocket connection to .* failed/,
   // A development build expects Metro, which a static export lacks.
   /^Failed to initialize devtools client/,
+  // Only a phone has the native animation driver that react-native-paper requests.
+  /^Animated: `useNativeDriver` is not supported/,
   // The Playwright configuration turns this setting on.
   /^\[Reanimated\] Reduced motion setting is enabled/,
 ];
