@@ -1,11 +1,13 @@
 import type {
   Bazaar,
   BazaarStatus,
+  InvitationAcceptance,
   Membership,
   MembershipCreate,
   Summary,
 } from '../../src/api/generated';
 import { insertBazaar } from './inserts';
+import { createProblemReply } from './problems';
 import { commitChange, findRecord, listRecords, type Records } from './records';
 import { authorizeCall, createEditRoutes, createOnce, getPage, ORGANIZERS } from './routeHelpers';
 import type { Reply, RouteCall, RouteTable } from './types';
@@ -42,6 +44,10 @@ function getSummary(records: Records, bazaarId: string): Summary {
     totalRevenueCents: 0,
     todayRevenueByHour: [],
   };
+}
+
+function getInvitationCode({ id }: Membership): string {
+  return id.slice(9, 23).toUpperCase();
 }
 
 export const bazaarRoutes: RouteTable = {
@@ -88,8 +94,17 @@ export const bazaarRoutes: RouteTable = {
     };
     return createOnce(memberships, membership.id, () => {
       memberships.push(membership);
-      return { ...membership, invitationCode: membership.id.slice(0, 8).toUpperCase() };
+      return { ...membership, invitationCode: getInvitationCode(membership) };
     });
+  },
+  'POST /invitations/accept': ({ records, body, getUser }) => {
+    const { id: userId, displayName } = getUser();
+    const membership = records.memberships.find(
+      (candidate) => getInvitationCode(candidate) === (body as InvitationAcceptance).code,
+    );
+    return membership?.status === 'invited'
+      ? { body: Object.assign(membership, { userId, displayName, status: 'active' }) }
+      : createProblemReply(422, 'invalid_code');
   },
   ...createEditRoutes('memberships', ORGANIZERS),
 };

@@ -90,11 +90,19 @@ export function insertBazaar(records: Records, user: User, fields: Partial<Bazaa
   return bazaar;
 }
 
+function findLowestFreeNumber(usedNumbers: number[]): number {
+  let number = 1;
+  while (usedNumbers.includes(number)) {
+    number += 1;
+  }
+  return number;
+}
+
 export function insertVendor(records: Records, bazaarId: string, fields: Partial<Vendor>): Vendor {
   const usedNumbers = listRecords(records, records.vendors, bazaarId).map(
     (vendor) => vendor.number,
   );
-  const number = fields.number ?? Math.max(0, ...usedNumbers) + 1;
+  const number = fields.number ?? findLowestFreeNumber(usedNumbers);
   const vendor: Vendor = {
     id: randomUUID(),
     bazaarId,

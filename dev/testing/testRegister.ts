@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import type { Bazaar, Item, Register } from '../../src/api/generated';
 import { selectCartLines } from '../../src/storage/selectors';
 import { isCatalogComplete } from '../../src/storage/downloadCursors';
@@ -16,11 +14,11 @@ import { startMemoryServer, type MemoryServer } from '../memory-server/memorySer
 import { createFakeClock } from './fakeClock';
 import { createFakeSyncServices, type FakeSyncServices } from './fakeSyncServices';
 import { storeSession } from './storeSession';
+import { waitUntil } from './waitUntil';
 
 /** The delay of the refresh interval and of a first retry. */
 const SHORT_TIMER_DELAY_MS = 1000;
 export const POLL_DELAY_MS = 30_000;
-const WAIT_TIMEOUT_MS = 30_000;
 
 /** A device without screens on an in-memory server, in a bazaar with items 0042017 and 0042018. */
 export class TestRegister {
@@ -97,15 +95,14 @@ export class TestRegister {
   }
 
   /** Runs the timers up to `maxDelayMs` meanwhile. By default that leaves out the poll. */
-  async waitUntil(condition: () => unknown, maxDelayMs = SHORT_TIMER_DELAY_MS): Promise<void> {
-    const deadline = Date.now() + WAIT_TIMEOUT_MS;
-    while (!(await condition())) {
-      if (Date.now() > deadline) {
-        throw new Error(`Timeout after ${WAIT_TIMEOUT_MS} ms waiting for ${String(condition)}`);
+  waitUntil(condition: () => unknown, maxDelayMs = SHORT_TIMER_DELAY_MS): Promise<void> {
+    return waitUntil(String(condition), async () => {
+      const result = await condition();
+      if (!result) {
+        this.clock.runTimers(maxDelayMs);
       }
-      this.clock.runTimers(maxDelayMs);
-      await sleep(5);
-    }
+      return result;
+    });
   }
 
   waitUntilSynced(maxDelayMs?: number): Promise<void> {
