@@ -20,6 +20,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 
 import type { Bazaar, Role } from '../api/generated';
+import type { Tone } from '../theme';
 import type { TabParamList } from '../types/navigation';
 
 export type TabName = keyof TabParamList;
@@ -32,6 +33,7 @@ export type DestinationName = TabName | StackDestinationName;
 export interface Destination {
   name: DestinationName;
   icon: LucideIcon;
+  tone?: Tone;
   labelKey: ParseKeys;
 }
 
@@ -56,6 +58,14 @@ const destinationIcons: Record<DestinationName, LucideIcon> = {
   Settings,
 };
 
+const destinationTones: Partial<Record<DestinationName, Tone>> = {
+  Settlement: 'success',
+  Reports: 'info',
+  Team: 'warning',
+  Support: 'neutral',
+  Settings: 'neutral',
+};
+
 export const destinationNames = Object.keys(destinationIcons) as DestinationName[];
 
 /** The tabs in the bar. Every other destination that a role may open is under More. */
@@ -69,5 +79,10 @@ export function getDestination(name: DestinationName, bazaar: Bazaar): Destinati
   if (name === 'CopyBazaar' && bazaar.type === 'second_hand_shop') {
     return { name, icon: CalendarSync, labelKey: 'destinations.NextPeriod' };
   }
-  return { name, icon: destinationIcons[name], labelKey: `destinations.${name}` };
+  return {
+    name,
+    icon: destinationIcons[name],
+    tone: destinationTones[name],
+    labelKey: `destinations.${name}`,
+  };
 }

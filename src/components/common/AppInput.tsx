@@ -1,11 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { LucideIcon } from 'lucide-react-native';
-import {
-  useContext,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
@@ -98,8 +93,8 @@ const useStyles = createStylesHook(({ colors, typography, spacing, radii, sizes 
   },
   disabled: { backgroundColor: colors.raised },
   outline: { borderRadius: radii.control },
-  afterIcon: { paddingLeft: sizes.touchTarget },
-  beforeAccessory: { paddingRight: sizes.control },
+  afterIcon: { marginLeft: sizes.touchTarget - spacing.lg },
+  beforeAccessory: { marginRight: sizes.control - spacing.lg },
   adornment: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
   icon: { left: spacing.lg, pointerEvents: 'none' },
   suffix: { right: spacing.md, pointerEvents: 'none' },

@@ -5,12 +5,19 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useEffect,
+  useLayoutEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -28,6 +35,13 @@ interface SheetProps {
 
 /** As tall as its content, which scrolls if necessary and is mounted only while `isOpen`. */
 export function Sheet({ isOpen, ...sheetProps }: SheetProps): ReactElement | null {
+  // The screen's keyboard would cover the sheet. This runs before an input in the sheet mounts.
+  useLayoutEffect(() => {
+    if (isOpen && Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
+
   if (!isOpen) {
     return null;
   }
@@ -48,6 +62,7 @@ function OpenSheet({
   const theme = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useAnnouncement(title);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

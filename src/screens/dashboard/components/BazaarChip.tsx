@@ -2,14 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { AppText, Card, Icon } from '../../../components';
 import { useBazaar } from '../../../hooks/useBazaar';
-import { createStylesHook } from '../../../theme';
+import { createStylesHook, useTheme } from '../../../theme';
 
 export function BazaarChip(): ReactElement {
   const { t } = useTranslation('dashboard');
   const styles = useStyles();
+  const { spacing } = useTheme();
+  const { width } = useWindowDimensions();
   const navigation = useNavigation();
   const { name } = useBazaar();
 
@@ -19,7 +22,7 @@ export function BazaarChip(): ReactElement {
       onPress={() => {
         navigation.navigate('Bazaars');
       }}
-      style={styles.chip}
+      style={[styles.chip, { maxWidth: width / 2 - spacing.page }]}
     >
       <AppText variant="label" numberOfLines={2} style={styles.name}>
         {name}
@@ -34,7 +37,6 @@ const useStyles = createStylesHook(({ spacing, radii, sizes }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    maxWidth: sizes.mainControl * 3,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,

@@ -5,11 +5,10 @@ import type { Summary } from '../../../api/generated';
 import { Columns, StatCard } from '../../../components';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useOpenTab } from '../../../hooks/useOpenTab';
-import { joinCaption } from '../../../utils/text';
 import { getSoldPercentage } from '../dashboard.model';
 
 export function CountCards({ summary }: { summary: Summary | undefined }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'dashboard']);
   const { formatCount, formatPercentage } = useFormatter();
   const openTab = useOpenTab();
   const soldPercentage = summary && getSoldPercentage(summary);
@@ -31,10 +30,11 @@ export function CountCards({ summary }: { summary: Summary | undefined }): React
         }}
       />
       <StatCard
-        label={joinCaption(
-          t('status.sold'),
-          soldPercentage !== undefined && formatPercentage(soldPercentage),
-        )}
+        label={
+          soldPercentage === undefined
+            ? t('status.sold')
+            : t('dashboard:soldShare', { percentage: formatPercentage(soldPercentage) })
+        }
         value={summary && formatCount(summary.soldCount)}
       />
     </Columns>

@@ -6,12 +6,7 @@ import { useBazaar } from '../../../hooks/useBazaar';
 import { useOpenTab } from '../../../hooks/useOpenTab';
 import { getDestination } from '../../../navigation/destinations';
 
-const shortcuts = [
-  { name: 'Labels', tone: 'accent' },
-  { name: 'Settlement', tone: 'success' },
-  { name: 'Reports', tone: 'info' },
-  { name: 'Team', tone: 'warning' },
-] as const;
+const tabNames = ['Labels', 'Settlement', 'Reports', 'Team'] as const;
 
 /** The organizer's tabs that the bar groups under More. */
 export function Shortcuts(): ReactElement {
@@ -19,10 +14,10 @@ export function Shortcuts(): ReactElement {
   const bazaar = useBazaar();
   const openTab = useOpenTab();
 
-  const actions = shortcuts
-    .filter(({ name }) => name !== 'Labels' || bazaar.useLabels)
-    .map(({ name, tone }): QuickAction => {
-      const { icon, labelKey } = getDestination(name, bazaar);
+  const actions = tabNames
+    .filter((name) => name !== 'Labels' || bazaar.useLabels)
+    .map((name): QuickAction => {
+      const { icon, tone, labelKey } = getDestination(name, bazaar);
       return {
         label: t(labelKey),
         icon,
