@@ -57,7 +57,7 @@ export function AuditLogScreen(): ReactElement {
             {...tileByAction[event.action]}
             title={getAuditEventTitle(event)}
             caption={getAuditEventCaption(event, formatter)}
-            amount={amountCents === undefined ? undefined : formatter.formatAmount(amountCents)}
+            amount={amountCents ? formatter.formatAmount(amountCents) : undefined}
           />
         );
       }}
