@@ -13,13 +13,6 @@ import (
 	"tagtill/server/internal/database/dbgen"
 )
 
-// The range admits any misconfigured device clock, and keeps the year at four digits in every time
-// zone, as RFC 3339 requires.
-const (
-	minCreationYear = 1900
-	maxCreationYear = 9000
-)
-
 // Upload is a sale as a register recorded it.
 type Upload struct {
 	ID            uuid.UUID
@@ -119,10 +112,6 @@ func findConflictReason(bazaar dbgen.Bazaar, createdAt time.Time, disputes []Dis
 }
 
 func validateUpload(upload Upload) error {
-	if year := upload.CreatedAt.Year(); year < minCreationYear || year > maxCreationYear {
-		return apperror.Invalid("createdAt", apperror.FieldOutOfRange,
-			"the year of createdAt must be between %d and %d, received %d", minCreationYear, maxCreationYear, year)
-	}
 	if totalCents := sumPrices(upload.Lines); upload.TotalCents != totalCents {
 		return apperror.Invalid("totalCents", apperror.FieldMismatch,
 			"totalCents must equal the sum of the lines, %d, received %d", totalCents, upload.TotalCents)

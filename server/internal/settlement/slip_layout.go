@@ -40,8 +40,8 @@ var (
 	headingStyle   = pdf.Style{Size: 11, IsBold: true}
 	bodyStyle      = pdf.Style{Size: 10}
 	secondaryStyle = pdf.Style{Size: 10, Gray: secondaryGray}
-	cellStyle      = pdf.Style{Size: 8.5}
-	boldCellStyle  = pdf.Style{Size: 8.5, IsBold: true}
+	cellStyle      = pdf.Style{Size: 8}
+	boldCellStyle  = pdf.Style{Size: 8, IsBold: true}
 	captionStyle   = pdf.Style{Size: 8, Gray: secondaryGray}
 )
 
@@ -54,18 +54,21 @@ type column struct {
 var (
 	fullColumn        = column{width: contentWidth}
 	noticeColumn      = column{width: contentWidth, alignment: pdf.AlignCenter}
+	bazaarColumn      = column{width: 84}
+	vendorColumn      = column{offset: 90, width: 84, alignment: pdf.AlignRight}
 	leftColumn        = column{width: leftWidth}
 	rightColumn       = column{offset: rightOffset, width: rightWidth}
-	rightEdgeColumn   = column{offset: rightOffset, width: rightWidth, alignment: pdf.AlignRight}
+	footerColumn      = column{width: 150}
+	pageNumberColumn  = column{offset: 150, width: 24, alignment: pdf.AlignRight}
 	amountLabelColumn = column{offset: cellPadding, width: 62}
 	amountColumn      = column{offset: cellPadding, width: leftWidth - 2*cellPadding, alignment: pdf.AlignRight}
 	cashColumns       = [2]column{{offset: rightOffset, width: 30}, {offset: rightOffset + 32, width: 32}}
 	tableColumns      = [len(tableRow{})]column{
-		{offset: 0, width: 16},
-		{offset: 17, width: 87},
-		{offset: 106, width: 18},
-		{offset: 124, width: 24, alignment: pdf.AlignRight},
-		{offset: 148, width: 26, alignment: pdf.AlignRight},
+		{offset: 0, width: 15},
+		{offset: 16, width: 90},
+		{offset: 108, width: 19},
+		{offset: 127, width: 23, alignment: pdf.AlignRight},
+		{offset: 150, width: 24, alignment: pdf.AlignRight},
 	}
 )
 
@@ -121,8 +124,8 @@ func (l *slipLayout) startPage() {
 	l.document.AddPage()
 	l.pageNumber++
 	l.y = l.pageSize.Height - footerOffset
-	l.drawText(leftColumn, captionStyle, l.slip.vendorLabel+" · "+l.slip.bazaarName)
-	l.drawText(rightEdgeColumn, captionStyle, l.slip.formatPageNumber(l.pageNumber))
+	l.drawText(footerColumn, captionStyle, l.slip.vendorLabel+" · "+l.slip.bazaarName)
+	l.drawText(pageNumberColumn, captionStyle, l.slip.formatPageNumber(l.pageNumber))
 	l.y = topMargin
 }
 
@@ -137,12 +140,12 @@ func (l *slipLayout) drawSideBySide(drawLeft, drawRight func()) {
 }
 
 func (l *slipLayout) drawBazaar() {
-	l.drawTitle(leftColumn, l.slip.title, l.slip.bazaarName)
-	l.drawLine(leftColumn, secondaryStyle, l.slip.dates, textLineHeight)
+	l.drawTitle(bazaarColumn, l.slip.title, l.slip.bazaarName)
+	l.drawLine(bazaarColumn, secondaryStyle, l.slip.dates, textLineHeight)
 }
 
 func (l *slipLayout) drawVendor() {
-	l.drawTitle(rightEdgeColumn, l.slip.vendorLabel, l.slip.vendorName)
+	l.drawTitle(vendorColumn, l.slip.vendorLabel, l.slip.vendorName)
 }
 
 func (l *slipLayout) drawTitle(target column, title, name string) {
