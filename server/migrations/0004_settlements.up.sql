@@ -8,6 +8,8 @@ CREATE TABLE settlement_runs (
   is_outdated     boolean NOT NULL
 );
 
+-- Regenerating and finalizing update every row. A fillfactor below 50 keeps these updates within
+-- their pages, so the indexes gain no dead entries.
 CREATE TABLE settlements (
   id                       uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   bazaar_id                uuid NOT NULL REFERENCES settlement_runs ON DELETE CASCADE,
@@ -35,7 +37,7 @@ CREATE TABLE settlements (
   status                   settlement_status NOT NULL,
   generated_at             timestamptz NOT NULL DEFAULT now(),
   paid_at                  timestamptz CHECK ((paid_at IS NOT NULL) = (status = 'paid'))
-);
+) WITH (fillfactor = 45);
 CREATE UNIQUE INDEX settlements_bazaar_index ON settlements (bazaar_id, vendor_number);
 
 CREATE INDEX vendors_placeholder_index ON vendors (bazaar_id, number) WHERE is_placeholder;

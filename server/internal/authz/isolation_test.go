@@ -69,6 +69,7 @@ func TestIDOfAnotherBazaarInABodyIsRefused(t *testing.T) {
 		"pickup itemId":   own.owner.Put(apitest.BuildPath(own.bazaarID, "vendors", own.vendor.ID, "pickup"), pickup),
 		"sale id":         own.owner.Post("/sales", saleWithForeignID),
 		"sale cashierId":  own.owner.Post("/sales", saleOfForeignCashier),
+		"void itemId":     own.owner.PostVoid(own.useNewSale().id.(uuid.UUID), apitest.BuildItemLine(foreign.item)),
 	} {
 		assert.Contains(t, []int{http.StatusNotFound, http.StatusConflict, http.StatusUnprocessableEntity}, actual.Status, name)
 	}

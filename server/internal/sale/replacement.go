@@ -2,9 +2,11 @@ package sale
 
 import (
 	"context"
+	"fmt"
 
 	"github.com/google/uuid"
 
+	"tagtill/server/internal/apperror"
 	"tagtill/server/internal/authz"
 	"tagtill/server/internal/database"
 	"tagtill/server/internal/database/dbgen"
@@ -34,7 +36,12 @@ func recordReplacement(
 		return err
 	}
 	var keptLines []Line
-	for _, line := range lines {
+	for index, line := range lines {
+		// Unlike an offline register, the organizer can correct an unknown item.
+		if itemID := inputs[index].ItemID; itemID != nil && line.ItemID == nil {
+			field := fmt.Sprintf("replacementLines.%d.itemId", index)
+			return apperror.Invalid(field, apperror.FieldNotFound, "%s must name an item of the bazaar, received %s", field, itemID)
+		}
 		if items.findDispute(line).isDoubleSale() {
 			row.ConflictReason = new(dbgen.ConflictReasonItemAlreadySold)
 			continue

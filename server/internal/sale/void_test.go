@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"tagtill/server/api"
@@ -152,4 +153,17 @@ func TestVoidIsAuditedWithTheRemovedAmount(t *testing.T) {
 
 	expected := []api.AuditDetails{{SaleID: &sale.ID, DeviceName: new("Entrance"), AmountCents: new(450)}}
 	assert.Equal(t, expected, scenario.ListAuditDetails(api.AuditActionSaleVoided))
+}
+
+func TestCorrectionToAnUnknownItemIsRefusedWithoutEffect(t *testing.T) {
+	t.Parallel()
+	scenario := apitest.NewSaleScenario(t, nil)
+	expected := scenario.Register.UploadSale(apitest.BuildItemLine(scenario.Jacket))
+	line := apitest.BuildItemLine(scenario.Boots)
+	line.ItemID = new(uuid.New())
+
+	scenario.Organizer.PostVoid(expected.ID, line).RequireFieldError("replacementLines.0.itemId", api.FieldErrorCodeNotFound)
+
+	assert.Equal(t, expected, scenario.GetSale(expected.ID))
+	assert.Equal(t, &expected.ID, scenario.Organizer.ReloadItem(scenario.Jacket).SaleID)
 }

@@ -5,6 +5,7 @@ import (
 	"context"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
 
 	"tagtill/server/internal/apperror"
 	"tagtill/server/internal/database"
@@ -14,11 +15,13 @@ import (
 // Service holds the use cases for settlements.
 type Service struct {
 	db *database.DB
+	// allSlipsSemaphore bounds memory: fpdf keeps every page of a document until it is written.
+	allSlipsSemaphore *semaphore.Weighted
 }
 
 // NewService returns a Service.
 func NewService(db *database.DB) *Service {
-	return &Service{db: db}
+	return &Service{db: db, allSlipsSemaphore: semaphore.NewWeighted(1)}
 }
 
 // Settlement is a stored settlement with its vendor.

@@ -31,6 +31,10 @@ func (s *Service) RenderSlip(
 
 // RenderAllSlips returns all settlements as one PDF, in which each vendor starts a page.
 func (s *Service) RenderAllSlips(ctx context.Context, actor authz.Actor, bazaarID uuid.UUID) (document []byte, err error) {
+	if err := s.allSlipsSemaphore.Acquire(ctx, 1); err != nil {
+		return nil, err
+	}
+	defer s.allSlipsSemaphore.Release(1)
 	err = s.withCheckedSnapshot(ctx, actor, bazaarID, authz.ManageSettlements, func(tx *database.BazaarTx) error {
 		settlements, err := loadAllSettlements(ctx, tx)
 		if err != nil {

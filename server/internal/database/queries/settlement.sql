@@ -110,7 +110,8 @@ WHERE settlements.bazaar_id = @bazaar_id
   AND (@search::text = '' OR vendor_id IN (
     SELECT vendors.id FROM vendors
     WHERE vendors.bazaar_id = @bazaar_id
-      AND (number::text = ltrim(@search, '0') OR strpos(fold_text(name), fold_text(@search)) > 0)
+      AND (number::text = ltrim(@search, '0')
+        OR fold_text(name) LIKE ALL ((SELECT build_search_patterns(@search))::text[]))
   ))
 ORDER BY vendor_number
 LIMIT @row_limit::int;
