@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"image/color"
 	"strconv"
+	"strings"
 
 	"github.com/boombuler/barcode/code128"
 
@@ -21,11 +22,8 @@ const (
 	lineHeight = 1.15
 )
 
-// The blank space between two texts in a line, and above and below the bars, in millimeters.
-const (
-	textGap = 1.5
-	barGap  = 0.5
-)
+// textGap is the blank space between two texts in a line, in millimeters.
+const textGap = 1.5
 
 // Drawing is the content of one label, in millimeters from its top left corner. Every text is left-aligned.
 type Drawing struct {
@@ -37,13 +35,13 @@ type Drawing struct {
 // dimensions holds lengths in millimeters and font sizes in points.
 type dimensions struct {
 	// moduleWidth is a whole number of dots at 300 and 600 dpi.
-	moduleWidth, padding                                 float64
+	moduleWidth, padding, rowGap                         float64
 	headlineSize, bodySize, wrappedBodySize, captionSize float64
 }
 
 var dimensionsByColumnCount = map[int]dimensions{
-	3: {moduleWidth: 0.423, padding: 3, headlineSize: 16, bodySize: 9.5, wrappedBodySize: 8, captionSize: 7.5},
-	4: {moduleWidth: 0.339, padding: 2.2, headlineSize: 11, bodySize: 7, wrappedBodySize: 5.8, captionSize: 5.8},
+	3: {moduleWidth: 0.423, padding: 3, rowGap: 1, headlineSize: 16, bodySize: 9.5, wrappedBodySize: 8, captionSize: 7.5},
+	4: {moduleWidth: 0.339, padding: 2.2, rowGap: 0.5, headlineSize: 11, bodySize: 7, wrappedBodySize: 5.8, captionSize: 5.8},
 }
 
 // composer lays out the labels of one bazaar on one layout.
@@ -73,7 +71,7 @@ func (c composer) composeLabel(item labelItem) (Drawing, error) {
 	headlineBottom := c.addHeadline(&drawing, item)
 	bodyBottom := c.addBody(&drawing, item, headlineBottom)
 	captionTop := c.addCaption(&drawing)
-	err := c.addBars(&drawing, bodyBottom+barGap, captionTop-barGap)
+	err := c.addBars(&drawing, bodyBottom+c.rowGap, captionTop-c.rowGap)
 	return drawing, err
 }
 
@@ -104,14 +102,14 @@ func (c composer) addBody(drawing *Drawing, item labelItem, top float64) float64
 		lastLineWidth -= pdf.MeasureText(sizeText, sizeStyle) + textGap
 	}
 
-	baseline := top + barGap + lineHeight*getEm(style)
+	baseline := top + c.rowGap + lineHeight*getEm(style)
 	lastLine := item.Description
 	if pdf.MeasureText(item.Description, style) > lastLineWidth {
 		style.Size = c.wrappedBodySize
 	}
 	if pdf.MeasureText(item.Description, style) > lastLineWidth {
 		lines := append(pdf.WrapText(item.Description, style, c.area.Width, 2), "")
-		baseline = top + barGap/2 + lineHeight*getEm(style)
+		baseline = top + c.rowGap/2 + lineHeight*getEm(style)
 		drawing.addText(lines[0], style, c.area.X, baseline, c.area.Width)
 		lastLine = lines[1]
 		baseline += lineHeight * getEm(style)
@@ -126,8 +124,22 @@ func (c composer) addCaption(drawing *Drawing) float64 {
 	style := pdf.Style{Size: c.captionSize}
 	baseline := c.area.Y + c.area.Height - descent*getEm(style)
 	codeWidth := c.addRightAlignedText(drawing, drawing.Code, style, baseline)
-	drawing.addText(c.bazaarName, style, c.area.X, baseline, c.area.Width-codeWidth-textGap)
+	nameWidth := c.area.Width - codeWidth - 2*textGap
+	drawing.addText(shortenName(c.bazaarName, style, nameWidth), style, c.area.X, baseline, nameWidth)
 	return baseline - ascent*getEm(style)
+}
+
+// shortenName cuts a bazaar's name before its last word, which usually tells the seasons apart.
+func shortenName(name string, style pdf.Style, width float64) string {
+	spaceIndex := strings.LastIndexByte(name, ' ')
+	if spaceIndex < 0 || pdf.MeasureText(name, style) <= width {
+		return name
+	}
+	lastWordWidth := pdf.MeasureText(name[spaceIndex:], style) + getEm(style)/2
+	if lastWordWidth > width/2 {
+		return name
+	}
+	return pdf.FitText(name[:spaceIndex], style, width-lastWordWidth) + name[spaceIndex:]
 }
 
 func (c composer) addBars(drawing *Drawing, top, bottom float64) error {

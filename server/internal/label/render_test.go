@@ -163,6 +163,15 @@ func TestLabelHasEveryField(t *testing.T) {
 	})
 }
 
+func TestLongBazaarNameKeepsItsYear(t *testing.T) {
+	bazaar := englishBazaar
+	bazaar.Name = "Spring sale of the Sunshine Nursery parents 2027"
+
+	actual := strings.Join(listValues(compose(t, bazaar, layouts[0], typicalItem)), "\n")
+
+	assert.Regexp(t, "Spring sale.*… 2027", actual)
+}
+
 func TestDescriptionIsPrintedWithItsLetters(t *testing.T) {
 	item := labelItem{Code: "0042017", Description: "Größe 98 Jäckchen Łódź 🧸", PriceCents: 450}
 

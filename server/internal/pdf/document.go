@@ -32,7 +32,8 @@ type Rectangle struct {
 
 // Document is a PDF under construction. It never starts a page by itself.
 type Document struct {
-	fpdf *fpdf.Fpdf
+	fpdf         *fpdf.Fpdf
+	currentStyle Style
 }
 
 // NewDocument returns a Document without pages.
@@ -66,14 +67,22 @@ func (d *Document) DrawText(text Text) {
 	case AlignRight:
 		x += text.Width - MeasureText(value, text.Style)
 	}
+	d.setStyle(text.Style)
+	d.fpdf.Text(x, text.Y, value)
+}
+
+// setStyle skips an unchanged style: fpdf adds a command on every SetFont, and keeps all pages in memory.
+func (d *Document) setStyle(style Style) {
+	if style == d.currentStyle {
+		return
+	}
+	d.currentStyle = style
 	fontStyle := ""
-	if text.Style.IsBold {
+	if style.IsBold {
 		fontStyle = "B"
 	}
-	level := int(text.Style.Gray)
-	d.fpdf.SetFont(fontFamily, fontStyle, text.Style.Size)
-	d.fpdf.SetTextColor(level, level, level)
-	d.fpdf.Text(x, text.Y, value)
+	d.fpdf.SetFont(fontFamily, fontStyle, style.Size)
+	d.fpdf.SetTextColor(int(style.Gray), int(style.Gray), int(style.Gray))
 }
 
 // FillRectangles fills rectangles with one gray level. A rule is a thin rectangle.
