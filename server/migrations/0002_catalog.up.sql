@@ -21,6 +21,7 @@ CREATE TABLE vendors (
   bazaar_id                uuid NOT NULL REFERENCES bazaars ON DELETE CASCADE,
   number                   integer NOT NULL CHECK (number BETWEEN 1 AND 9999),
   name                     text NOT NULL,
+  search_text              text COLLATE "C" GENERATED ALWAYS AS (fold_text(name)) STORED NOT NULL,
   phone                    text NOT NULL DEFAULT '',
   email                    text NOT NULL DEFAULT '',
   payout_note              text NOT NULL DEFAULT '',
@@ -45,20 +46,23 @@ CREATE UNIQUE INDEX vendors_number_key ON vendors (bazaar_id, number)
   WHERE deleted_at IS NULL OR last_item_no > 0;
 CREATE INDEX ON vendors (bazaar_id, version);
 
--- Selling an item writes to each of this table's four indexes.
+-- Selling an item writes to each of this table's four indexes. PostgreSQL decodes a row from the
+-- left, so the columns that counts and searches read over a whole bazaar come first.
 CREATE TABLE items (
   id               uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   -- The vendor's bazaar. A second foreign key would be checked for every imported row.
   bazaar_id        uuid NOT NULL,
   vendor_id        uuid NOT NULL REFERENCES vendors ON DELETE CASCADE,
+  status           item_status NOT NULL DEFAULT 'registered',
+  deleted_at       timestamptz,
   sequence         bigint GENERATED ALWAYS AS IDENTITY NOT NULL,
-  item_no          integer NOT NULL CHECK (item_no BETWEEN 1 AND 999),
   code             text COLLATE "C" NOT NULL,
+  search_text      text COLLATE "C" NOT NULL
+    GENERATED ALWAYS AS (code || ' ' || fold_text(description || ' ' || size)) STORED,
+  item_no          integer NOT NULL CHECK (item_no BETWEEN 1 AND 999),
   description      text NOT NULL CHECK (char_length(description) BETWEEN 1 AND 60),
   size             text NOT NULL DEFAULT '',
-  search_text      text GENERATED ALWAYS AS (fold_text(code || ' ' || description || ' ' || size)) STORED NOT NULL,
   price_cents      integer NOT NULL CHECK (price_cents BETWEEN 10 AND 999999 AND price_cents % 10 = 0),
-  status           item_status NOT NULL DEFAULT 'registered',
   -- Whether undoing a withdrawal returns the item to labeled.
   was_labeled      boolean NOT NULL DEFAULT false,
   -- Carried over from an earlier bazaar, which charged the label fee.
@@ -71,7 +75,6 @@ CREATE TABLE items (
   sold_register_id uuid,
   version          bigint NOT NULL,
   updated_at       timestamptz NOT NULL DEFAULT now(),
-  deleted_at       timestamptz,
   UNIQUE (vendor_id, item_no)
 );
 CREATE INDEX ON items (bazaar_id, sequence);

@@ -81,35 +81,34 @@ func queryItems(
 	if err != nil {
 		return nil, err
 	}
-	search := input.NormalizeLine(filter.Search)
-	after := ItemKey{Code: formatCode(0, 0), Sequence: math.MaxInt}
+	bazaar, search := access.Bazaar, input.NormalizeLine(filter.Search)
+	after := ItemKey{Sequence: math.MaxInt}
 	assignIfPresent(&after, request.After)
-	if vendorNumber, itemNo, _ := ParseCode(after.Code); after.Code != formatCode(vendorNumber, itemNo) {
-		return nil, apperror.Invalid("cursor", apperror.FieldInvalid, "cursor is not a nextCursor of this list")
-	}
 
 	switch {
-	case access.Bazaar.PreSorted || filter.Code != "":
-		firstCode, lastCode := after.Code, formatCode(maxVendorNumber, maxItemNo)
+	case vendor != nil || filter.Code != "":
+		vendorNumber, _, _ := ParseCode(filter.Code)
 		if vendor != nil {
-			firstCode, lastCode = max(firstCode, formatCode(vendor.Number, 0)), formatCode(vendor.Number, maxItemNo)
+			vendorNumber = vendor.Number
 		}
-		if filter.Code != "" {
-			firstCode, lastCode = max(firstCode, filter.Code), min(lastCode, filter.Code)
-		}
-		return queries.ListItemsInCodeOrder(ctx, dbgen.ListItemsInCodeOrderParams{
-			BazaarID: access.Bazaar.ID, FirstCode: firstCode, LastCode: lastCode, ExcludedCode: after.Code,
-			Status: filter.Status, Search: search, RowLimit: request.RowLimit(),
+		return queries.SearchVendorItems(ctx, dbgen.SearchVendorItemsParams{
+			BazaarID: bazaar.ID, VendorNumber: vendorNumber, Code: filter.Code, Status: filter.Status, Search: search,
+			IsCodeOrder: bazaar.PreSorted, AfterCode: after.Code, BeforeSequence: after.Sequence, RowLimit: request.RowLimit(),
 		})
-	case vendor != nil:
-		return queries.ListNewestVendorItems(ctx, dbgen.ListNewestVendorItemsParams{
-			VendorID: vendor.ID, BeforeSequence: after.Sequence,
-			Status: filter.Status, Search: search, RowLimit: request.RowLimit(),
+	case search != "" || filter.Status != nil && *filter.Status == dbgen.ItemStatusWithdrawn:
+		return queries.SearchItems(ctx, dbgen.SearchItemsParams{
+			BazaarID: bazaar.ID, Status: filter.Status, Search: search,
+			IsCodeOrder: bazaar.PreSorted, AfterCode: after.Code, BeforeSequence: after.Sequence, RowLimit: request.RowLimit(),
+		})
+	case bazaar.PreSorted:
+		firstVendorNumber, _, _ := ParseCode(after.Code)
+		return queries.ListItemsInCodeOrder(ctx, dbgen.ListItemsInCodeOrderParams{
+			BazaarID: bazaar.ID, Status: filter.Status,
+			FirstVendorNumber: firstVendorNumber, AfterCode: after.Code, RowLimit: request.RowLimit(),
 		})
 	default:
 		return queries.ListNewestItems(ctx, dbgen.ListNewestItemsParams{
-			BazaarID: access.Bazaar.ID, BeforeSequence: after.Sequence,
-			Status: filter.Status, Search: search, RowLimit: request.RowLimit(),
+			BazaarID: bazaar.ID, Status: filter.Status, BeforeSequence: after.Sequence, RowLimit: request.RowLimit(),
 		})
 	}
 }

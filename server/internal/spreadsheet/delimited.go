@@ -53,7 +53,7 @@ func decodeText(content []byte) (string, error) {
 	sample := bytes.TrimLeftFunc(content, func(character rune) bool { return character < utf8.RuneSelf })
 	encoding, encodingName, _ := charset.DetermineEncoding(slices.Concat(sample, []byte("\n")), "text/csv")
 	decoded, err := encoding.NewDecoder().Bytes(content)
-	if err != nil {
+	if err != nil || !utf8.Valid(decoded) {
 		return "", apperror.Unprocessable(apperror.CodeFileUnreadable, "file is not valid %s", encodingName)
 	}
 	return lineEndReplacer.Replace(strings.TrimPrefix(string(decoded), byteOrderMark)), nil

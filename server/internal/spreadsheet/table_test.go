@@ -114,6 +114,7 @@ func TestReadTableNamesCauseOfUnusableFile(t *testing.T) {
 		"no price column":   {"description;size\nHat;4\n", apperror.CodeFileColumnMissing},
 		"prices in cents":   {"description;price (cents)\nHat;450\n", apperror.CodeFileColumnMissing},
 		"two price columns": {"description;price (new);price (now)\nHat;9;4\n", apperror.CodeFileColumnAmbiguous},
+		"two encodings":     {"description;price\n" + strings.Repeat("Mütze;4\n", 200) + "M\xfctze;4", apperror.CodeFileUnreadable},
 		"PDF":               {"%PDF-1.7\n1 0 obj\n/Size 4\n", apperror.CodeFileUnreadable},
 		"PNG":               {"\x89PNG\r\n\x1a\n\x00\x00\x00\rIHDR", apperror.CodeFileUnreadable},
 		"Excel 97 workbook": {"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1\x00\x00", apperror.CodeFileUnreadable},

@@ -5,30 +5,46 @@
 SELECT * FROM items WHERE id = ANY(@ids::uuid[]);
 
 -- name: ListNewestItems :many
+-- coalesce hides status from the planner, which sorts all items if its statistics lack that status.
 SELECT * FROM items
 WHERE bazaar_id = @bazaar_id AND sequence < @before_sequence AND deleted_at IS NULL
-  AND (sqlc.narg(status)::item_status IS NULL OR status = sqlc.narg(status))
-  AND search_text LIKE ALL ((SELECT build_search_patterns(@search))::text[])
+  AND coalesce(status = sqlc.narg(status)::item_status, true)
 ORDER BY sequence DESC
 LIMIT @row_limit::integer;
 
 -- name: ListItemsInCodeOrder :many
-SELECT items.* FROM vendors JOIN items ON items.vendor_id = vendors.id
-WHERE vendors.bazaar_id = @bazaar_id AND vendors.deleted_at IS NULL
-  AND vendors.number BETWEEN left(@first_code::text, 4)::integer AND left(@last_code::text, 4)::integer
-  AND items.code >= @first_code AND items.code <= @last_code AND items.code <> @excluded_code
-  AND items.deleted_at IS NULL
-  AND (sqlc.narg(status)::item_status IS NULL OR items.status = sqlc.narg(status))
-  AND items.search_text LIKE ALL ((SELECT build_search_patterns(@search))::text[])
+-- The subquery's ORDER BY keeps it from becoming a join, which would sort all items for each page.
+SELECT items.* FROM vendors, LATERAL (
+  SELECT * FROM items
+  WHERE items.vendor_id = vendors.id AND items.code > @after_code AND items.deleted_at IS NULL
+    AND coalesce(items.status = sqlc.narg(status)::item_status, true)
+  ORDER BY items.item_no
+) AS items
+WHERE vendors.bazaar_id = @bazaar_id AND vendors.number >= @first_vendor_number AND vendors.deleted_at IS NULL
 ORDER BY vendors.number, items.item_no
 LIMIT @row_limit::integer;
 
--- name: ListNewestVendorItems :many
+-- name: SearchItems :many
+-- Reads the bazaar in table order. Where few items match, that is 3 to 5 times faster than index order.
 SELECT * FROM items
-WHERE vendor_id = @vendor_id AND sequence < @before_sequence AND deleted_at IS NULL
-  AND (sqlc.narg(status)::item_status IS NULL OR status = sqlc.narg(status))
+WHERE bazaar_id = @bazaar_id AND deleted_at IS NULL
   AND search_text LIKE ALL ((SELECT build_search_patterns(@search))::text[])
-ORDER BY sequence DESC
+  AND coalesce(status = sqlc.narg(status)::item_status, true)
+  AND CASE WHEN @is_code_order::boolean THEN code > @after_code ELSE sequence < @before_sequence END
+ORDER BY CASE WHEN @is_code_order::boolean THEN code END, sequence DESC
+LIMIT @row_limit::integer;
+
+-- name: SearchVendorItems :many
+SELECT * FROM items
+WHERE vendor_id = (
+    SELECT vendors.id FROM vendors
+    WHERE vendors.bazaar_id = @bazaar_id AND vendors.number = @vendor_number AND vendors.deleted_at IS NULL
+  )
+  AND items.deleted_at IS NULL AND @code::text IN ('', code)
+  AND search_text LIKE ALL ((SELECT build_search_patterns(@search))::text[])
+  AND coalesce(status = sqlc.narg(status)::item_status, true)
+  AND CASE WHEN @is_code_order::boolean THEN code > @after_code ELSE sequence < @before_sequence END
+ORDER BY CASE WHEN @is_code_order::boolean THEN code END, sequence DESC
 LIMIT @row_limit::integer;
 
 -- name: ListIssuedItems :many

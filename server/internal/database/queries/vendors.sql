@@ -7,7 +7,7 @@ SELECT * FROM vendors WHERE id = ANY(@ids::uuid[]);
 -- name: ListVendors :many
 SELECT * FROM vendors
 WHERE bazaar_id = @bazaar_id AND deleted_at IS NULL AND number > @after_number
-  AND (fold_text(name) LIKE ALL ((SELECT build_search_patterns(@search))::text[])
+  AND (search_text LIKE ALL ((SELECT build_search_patterns(@search))::text[])
     OR number::text LIKE @number_pattern::text)
 ORDER BY number
 LIMIT @row_limit::integer;
@@ -15,8 +15,7 @@ LIMIT @row_limit::integer;
 -- name: CountMatchingVendors :one
 SELECT count(*) FROM vendors
 WHERE bazaar_id = @bazaar_id AND deleted_at IS NULL
-  AND (@search::text = ''
-    OR fold_text(name) LIKE ALL ((SELECT build_search_patterns(@search))::text[])
+  AND (search_text LIKE ALL ((SELECT build_search_patterns(@search))::text[])
     OR number::text LIKE @number_pattern::text);
 
 -- A deleted vendor holds a number that printed codes contain, or that a sale in conflict refers to.
