@@ -66,6 +66,8 @@ func TestInvalidSettingCreatesNothing(t *testing.T) {
 		{"endsAt", "2000-01-01T00:00:00Z", api.FieldErrorCodeOutOfRange},
 		{"timeZone", "Mars/Olympus", api.FieldErrorCodeInvalid},
 		{"timeZone", "Local", api.FieldErrorCodeInvalid},
+		{"timeZone", "posixrules", api.FieldErrorCodeInvalid},
+		{"locale", "x-private", api.FieldErrorCodeInvalid},
 		{"locale", "not a tag", api.FieldErrorCodeInvalid},
 		{"currency", "JPY", api.FieldErrorCodeInvalid},
 		{"commissionPct", 12.345, api.FieldErrorCodeInvalidStep},

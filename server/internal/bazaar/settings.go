@@ -2,6 +2,7 @@ package bazaar
 
 import (
 	"context"
+	"regexp"
 	"strconv"
 	"strings"
 	"time"
@@ -16,6 +17,10 @@ import (
 	"tagtill/server/internal/money"
 )
 
+// timeZonePattern excludes the host's other zone files, such as "posixrules". Go would load them,
+// but Intl on a phone throws for them.
+var timeZonePattern = regexp.MustCompile(`^[A-Z][\w+-]*(/[\w+-]+)*$`)
+
 // SettingsPatch overwrites some settings of a bazaar. A change to a column that is not a setting,
 // such as Status, is ignored.
 type SettingsPatch func(bazaar *dbgen.Bazaar)
@@ -26,8 +31,8 @@ func saveSettings(ctx context.Context, tx *database.Tx, bazaar dbgen.Bazaar) (db
 		return dbgen.Bazaar{}, err
 	}
 	locale, err := language.Parse(bazaar.Locale)
-	if err != nil {
-		return dbgen.Bazaar{}, apperror.Invalid("locale", apperror.FieldInvalid, "locale must be a BCP 47 tag, received %q", bazaar.Locale)
+	if base, _, _ := locale.Raw(); err != nil || base == (language.Base{}) {
+		return dbgen.Bazaar{}, apperror.Invalid("locale", apperror.FieldInvalid, "locale must be a BCP 47 tag with a language, received %q", bazaar.Locale)
 	}
 	if err := validateSettings(bazaar); err != nil {
 		return dbgen.Bazaar{}, err
@@ -66,8 +71,7 @@ func validateSettings(bazaar dbgen.Bazaar) error {
 		return apperror.Invalid("endsAt", apperror.FieldOutOfRange, "endsAt must be after startsAt %s, received %s",
 			bazaar.StartsAt.Format(time.RFC3339), bazaar.EndsAt.Format(time.RFC3339))
 	}
-	// LoadLocation reads "Local" as the time zone of the server.
-	if _, err := time.LoadLocation(bazaar.TimeZone); err != nil || bazaar.TimeZone == "Local" {
+	if _, err := time.LoadLocation(bazaar.TimeZone); err != nil || !timeZonePattern.MatchString(bazaar.TimeZone) || bazaar.TimeZone == "Local" {
 		return apperror.Invalid("timeZone", apperror.FieldInvalid, "timeZone must be an IANA name, received %q", bazaar.TimeZone)
 	}
 	if !money.IsSupportedCurrency(bazaar.Currency) {

@@ -6,12 +6,16 @@ import (
 	"errors"
 	"math"
 	"net/http"
+	"regexp"
 	"strconv"
 
 	"tagtill/server/api"
 	"tagtill/server/internal/apperror"
 	"tagtill/server/internal/database"
 )
+
+// encoding/json starts a field's path with the Go name of the embedded struct that holds it.
+var embeddedStructPattern = regexp.MustCompile(`^[A-Z]\w*\.`)
 
 // writeError is the one function that turns an error into a response.
 func (h *handler) writeError(w http.ResponseWriter, r *http.Request, err error) {
@@ -42,7 +46,7 @@ func (h *handler) writeBindingError(w http.ResponseWriter, r *http.Request, err 
 		field = parameterError.ParamName
 	}
 	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok {
-		field = typeError.Field
+		field = embeddedStructPattern.ReplaceAllString(typeError.Field, "")
 	}
 	h.writeError(w, r, apperror.Invalid(field, apperror.FieldInvalid, "%s does not fit its type", field))
 }

@@ -27,6 +27,18 @@ func TestAuthenticationPrecedesValidation(t *testing.T) {
 	server.NewClient("").Patch("/bazaars/42", "{").RequireProblem(http.StatusUnauthorized, api.ErrorCodeUnauthenticated)
 }
 
+func TestFloodOfAnonymousRequestsIsLimitedWithoutAffectingSessions(t *testing.T) {
+	server, organizer, bazaar := setUpBazaar(t)
+	anonymous := server.NewClient("")
+	for range 600 {
+		anonymous.Post("/auth/register", nil)
+	}
+
+	server.WaitUntil(func() bool { return anonymous.Post("/auth/register", nil).Status == http.StatusTooManyRequests })
+
+	assert.Equal(t, api.BazaarStatusOpen, organizer.OpenBazaar(bazaar.ID).Status)
+}
+
 func TestDatabaseOutageIs503AndKeepsTheSession(t *testing.T) {
 	var postgres *apitest.Proxy
 	server, organizer, _ := setUpBazaar(t, func(settings *config.Config) { postgres = apitest.InsertProxy(t, &settings.DatabaseURL) })

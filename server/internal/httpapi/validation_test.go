@@ -62,6 +62,12 @@ func TestInvalidParametersAreFieldErrors(t *testing.T) {
 	user.Post(bazaarPath+"/items/import", []byte("x")).RequireFieldError("importId", api.FieldErrorCodeRequired)
 }
 
+func TestIntegerWithADecimalPointIsAFieldError(t *testing.T) {
+	response := newUser(t).Patch(apitest.BuildPath(uuid.New()), `{"labelFeeCents": 20.0}`)
+
+	response.RequireFieldError("labelFeeCents", api.FieldErrorCodeInvalid)
+}
+
 func TestEmptyParameterCountsAsAbsent(t *testing.T) {
 	newUser(t).Get("/bazaars?cursor=&limit=").RequireStatus(http.StatusOK)
 }

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 	"strings"
+	"sync"
 	"time"
 
 	gomail "github.com/wneessen/go-mail"
@@ -22,11 +23,14 @@ const (
 	maxAttemptCount = 50
 )
 
-// Sender delivers the outbox, each mail at least once. Several can run at the same time.
+// Sender delivers the outbox, each mail at least once. Each instance has one.
 type Sender struct {
 	db       *database.DB
 	settings config.SMTP
 	logger   *slog.Logger
+
+	deliveryMutex sync.Mutex
+	waiterMutex   sync.Mutex
 }
 
 // NewSender returns a Sender for the SMTP server in settings.
@@ -36,6 +40,15 @@ func NewSender(db *database.DB, settings config.SMTP, logger *slog.Logger) *Send
 
 // DeliverDueMail sends until no mail is due. A mail that the server refuses is tried again later.
 func (s *Sender) DeliverDueMail(ctx context.Context) error {
+	// One call delivers and one waits, which covers the mail of any further call. A slow SMTP server
+	// thus occupies two workers at most, and cannot hold up settlement jobs.
+	if !s.waiterMutex.TryLock() {
+		return nil
+	}
+	s.deliveryMutex.Lock()
+	defer s.deliveryMutex.Unlock()
+	s.waiterMutex.Unlock()
+
 	for {
 		hasDueMail, err := s.db.HasDueOutboxMail(ctx)
 		if err != nil || !hasDueMail {

@@ -120,13 +120,12 @@ func TestDateSelectsADayInTheBazaarsTimeZone(t *testing.T) {
 }
 
 func TestEmptyBazaarHasEmptyReports(t *testing.T) {
-	w := newWeekend(t)
-	w.bazaarID = w.organizer.CreateBazaar(nil).ID
+	f := newFixture(t, nil)
 
 	expected := api.Reports{
 		SaleDates: []api.Date{}, RevenueByHour: []api.HourlyRevenue{}, ItemsSoldByVendor: []api.VendorSales{}, RevenueByCashier: []api.CashierRevenue{},
 	}
-	assert.Equal(t, expected, w.getReports(""))
+	assert.Equal(t, expected, f.getReports(""))
 }
 
 func TestHoursFollowATimeZoneWithAFractionalOffset(t *testing.T) {
