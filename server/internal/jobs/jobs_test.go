@@ -41,8 +41,9 @@ func (f fixture) waitForLogMessage(message string) {
 	f.WaitUntil(func() bool { return strings.Contains(f.ReadLog(), message) })
 }
 
-func (f fixture) sellAndClose(priceCents int) {
-	f.organizer.NewRegister(f.bazaarID).UploadSale(apitest.BuildManualLine(7, priceCents))
+// closeAfterOneSale sells for 10.00, of which the vendor keeps 8.00.
+func (f fixture) closeAfterOneSale() {
+	f.organizer.NewRegister(f.bazaarID).UploadSale(apitest.BuildManualLine(7, 1000))
 	f.organizer.CloseBazaar(f.bazaarID)
 }
 
@@ -118,14 +119,14 @@ func TestTwoInstancesSendEachMailOnce(t *testing.T) {
 func TestAutomaticModeGeneratesSettlementsAtTheClose(t *testing.T) {
 	f := newFixture(t, disableSweep)
 
-	f.sellAndClose(1000)
+	f.closeAfterOneSale()
 
 	f.waitForPayout(800)
 }
 
 func TestAutomaticModeRegeneratesAfterALaterChange(t *testing.T) {
 	f := newFixture(t, disableSweep)
-	f.sellAndClose(1000)
+	f.closeAfterOneSale()
 	f.waitForPayout(800)
 
 	f.organizer.Patch(apitest.BuildPath(f.bazaarID), apitest.JSON{"commissionPct": 10}).RequireStatus(http.StatusOK)
@@ -136,7 +137,7 @@ func TestAutomaticModeRegeneratesAfterALaterChange(t *testing.T) {
 func TestSweepGeneratesSettlementsWhoseTaskWasLost(t *testing.T) {
 	f := newFixture(t)
 	f.redis.SetDown(true)
-	f.sellAndClose(1000)
+	f.closeAfterOneSale()
 	f.waitForLogMessage("task was not enqueued")
 
 	f.redis.SetDown(false)
@@ -148,7 +149,7 @@ func TestSellingAndManualSettlementWorkWhileRedisIsDown(t *testing.T) {
 	f := newFixture(t)
 	f.redis.SetDown(true)
 
-	f.sellAndClose(1000)
+	f.closeAfterOneSale()
 
 	assert.Equal(t, 800, f.organizer.GenerateSettlements(f.bazaarID).Totals.PayoutCents)
 }
