@@ -29,3 +29,13 @@ test('password reset', async ({ openDevice, captureScreen, t }) => {
   await page.getByText(t('auth:reset.confirm.section')).waitFor();
   await captureScreen(device, 'reset-confirmation');
 });
+
+test('unreadable storage', async ({ openDevice, captureScreen, t }) => {
+  const device = await openDevice({
+    onBeforeLoad: async ({ page }) => {
+      await page.addInitScript(() => localStorage.setItem('persist:tagtill', 'not JSON'));
+    },
+  });
+  await device.page.getByText(t('states.storageError.title')).waitFor();
+  await captureScreen(device, 'storage-error');
+});

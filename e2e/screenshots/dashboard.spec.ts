@@ -24,7 +24,7 @@ test('conflict, offline', async ({ createSample, openDevice, captureScreen, t })
   const { bazaar, soldItems } = await createSample();
   await bazaar.recordSale([soldItems[0]]);
   const device = await openDevice({ bazaar });
-  await device.page.getByText(t('dashboard:conflicts.message')).waitFor();
+  await device.page.getByText(t('settlement:checks.conflictsMessage')).waitFor();
   await device.setOffline(true);
   await captureScreen(device, 'conflict-offline');
 });

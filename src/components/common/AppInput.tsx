@@ -40,6 +40,7 @@ export function AppInput({
   const theme = useTheme();
   const styles = useStyles();
   const isInSheet = useContext(IsInSheetContext);
+  const hasKeyboard = inputProps.showSoftInputOnFocus !== false;
 
   return (
     <View>
@@ -53,7 +54,7 @@ export function AppInput({
         placeholderTextColor={theme.colors.secondary}
         keyboardAppearance={theme.isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        render={isInSheet ? renderSheetInput : undefined}
+        render={isInSheet && hasKeyboard ? renderSheetInput : undefined}
         style={[
           styles.input,
           !inputProps.multiline && styles.singleLine,

@@ -16,6 +16,9 @@ export function SegmentedChoice<Value extends string | number>({
   isDisabled,
 }: ChoiceProps<Value> & { isDisabled?: boolean }): ReactElement {
   const styles = useStyles();
+  // Segments are equally wide unless a label needs more. The other 10% are for the gaps.
+  const minWidth = `${90 / options.length}%` as const;
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.segments}>
       {options.map((option) => {
@@ -31,7 +34,7 @@ export function SegmentedChoice<Value extends string | number>({
             onPress={() => {
               onChange(option.value);
             }}
-            style={styles.segment}
+            style={[styles.segment, { minWidth }]}
           >
             {option.icon && <Icon icon={option.icon} color={color} />}
             <AppText variant="label" color={color} align="center">
@@ -51,7 +54,6 @@ const useStyles = createStylesHook(({ spacing, radii, sizes }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    minWidth: sizes.mainControl,
     minHeight: sizes.control,
     padding: spacing.sm,
     borderRadius: radii.control,

@@ -28,6 +28,8 @@ interface SheetProps {
   isOpen: boolean;
   /** Called after a swipe, a tap outside, the close button or Android's back button. */
   onClose: () => void;
+  /** Called when the opening animation ends, from which time an input can take the focus. */
+  onOpened?: () => void;
   title: string;
   subtitle?: string;
   children: ReactNode;
@@ -54,6 +56,7 @@ export function Sheet({ isOpen, ...sheetProps }: SheetProps): ReactElement | nul
 
 function OpenSheet({
   onClose,
+  onOpened,
   title,
   subtitle,
   children,
@@ -82,6 +85,11 @@ function OpenSheet({
         accessibilityLabel={null}
         enablePanDownToClose
         onClose={onClose}
+        onChange={(index) => {
+          if (index === 0) {
+            onOpened?.();
+          }
+        }}
         topInset={insets.top + theme.spacing.lg}
         keyboardBlurBehavior="restore"
         animationConfigs={{ duration: theme.durations.long }}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { createStylesHook } from '../../theme';
 import { AccentGradient } from './AccentGradient';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 export interface ScreenBodyProps {
   /** Stays at the bottom, above the keyboard. It holds the main action. */
@@ -36,6 +37,7 @@ export function ScreenFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollProps = useFocusedInputScroll();
   const isAboveTabBar = useContext(TabBarLayoutContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const safeAreaStyle = {
@@ -57,6 +59,7 @@ export function ScreenFrame({
         {header}
         {isScrollable ? (
           <ScrollView
+            {...scrollProps}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[styles.scrollContent, hasPadding && styles.padded]}

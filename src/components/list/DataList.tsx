@@ -72,6 +72,7 @@ export function DataList<Item extends { id: string }>({
   return (
     <View style={styles.container}>
       <FlashList
+        testID="data-list"
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSummary } from '../../api/bazaars';
-import { AppButton, Banner, ErrorState, StaleDataBanner, TabScreen } from '../../components';
+import { AppButton, ErrorState, StaleDataBanner, TabScreen } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import { useBazaar } from '../../hooks/useBazaar';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import type { TabScreenProps } from '../../types/navigation';
 import { NextBazaarBanner } from '../bazaars/components/NextBazaarBanner';
 import { SyncBanner } from '../register/components/SyncBanner';
 import { RegisterSummaryList } from '../registers/components/RegisterSummaryList';
+import { ConflictBanner } from '../settlement/components/SettlementBanners';
 import { BazaarChip } from './components/BazaarChip';
 import { ClosingSteps } from './components/ClosingSteps';
 import { CountCards } from './components/CountCards';
@@ -20,7 +20,7 @@ import { SetupChecklist } from './components/SetupChecklist';
 import { Shortcuts } from './components/Shortcuts';
 import { useMainAction } from './useMainAction';
 
-export function DashboardScreen({ navigation }: TabScreenProps<'Overview'>): ReactElement {
+export function DashboardScreen(): ReactElement {
   const { t } = useTranslation('dashboard');
   const { clock } = useServices();
   const { formatWeekday } = useFormatter();
@@ -45,16 +45,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Overview'>): Rea
       {summary && <StaleDataBanner query={query} />}
       {unsyncedCount > 0 && <SyncBanner />}
       <NextBazaarBanner />
-      {isOrganizer && summary && summary.conflictCount > 0 && (
-        <Banner
-          tone="error"
-          title={t('conflicts.title', { count: summary.conflictCount })}
-          message={t('conflicts.message')}
-          onPress={() => {
-            navigation.navigate('Conflicts');
-          }}
-        />
-      )}
+      {isOrganizer && summary && <ConflictBanner conflictCount={summary.conflictCount} />}
       {isOrganizer && hasClosed && <ClosingSteps status={status} />}
       {!summary && query.error ? (
         <ErrorState error={query.error} onRetry={query.refetch} />
