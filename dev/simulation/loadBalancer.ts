@@ -7,7 +7,7 @@ import type { Random } from '../demo/random';
 import { listenOnLoopback, LOOPBACK_HOST } from '../stack/ports';
 import { countFault, type FaultCounts } from './faultCounts';
 import { replaceSaleIds } from './idempotencyDefect';
-import { joinSockets } from './tcpProxy';
+import { joinSockets } from './joinSockets';
 
 /** Of the requests, and again of the responses. */
 const DROP_PERCENTAGE = 2;
@@ -48,7 +48,7 @@ export async function startLoadBalancer(options: LoadBalancerOptions): Promise<L
 
     const serverResponse = await new Promise<IncomingMessage>((resolve, reject) => {
       const target = { host: LOOPBACK_HOST, port: random.drawElement(serverPorts), agent };
-      const sentHeaders = defect ? { ...headers, 'accept-encoding': 'identity' } : headers;
+      const sentHeaders = { ...headers, 'accept-encoding': 'identity' };
       request({ ...target, method, path, headers: sentHeaders }, resolve)
         .on('error', reject)
         .end(defect?.requestBody ?? body);

@@ -1,5 +1,3 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-
 import { createRegisterActions } from '../../src/sync/registerActions';
 import { pollCondition } from '../testing/waitUntil';
 import { advanceUntil } from './advanceUntil';
@@ -16,8 +14,9 @@ const CLOSING_SHARE = 0.08;
 const OFFLINE_COUNT_AT_CLOSE = 4;
 const SKEW_AT_CLOSE_MS = 3_600_000;
 const PAYMENTS_PER_KILL = 100;
-/** An online register with a longer queue waits for an upload before its next customer. */
+/** An online register with a longer queue waits for `UPLOADS_PER_ROUND` uploads. */
 const MAX_ONLINE_QUEUE_LENGTH = 4;
+const UPLOADS_PER_ROUND = 3;
 const UPLOAD_WAIT_TIMEOUT_MS = 1000;
 
 function drawKillPoint({ random, faultCounts }: SimulationContext): KillPoint | undefined {
@@ -29,11 +28,16 @@ function drawKillPoint({ random, faultCounts }: SimulationContext): KillPoint | 
 }
 
 /** Without this wait, selling would outrun the uploads, and most faults would hit no upload. */
-async function waitForUploadProgress(phone: SimulatedPhone): Promise<void> {
-  const maxQueueLength = Math.max(MAX_ONLINE_QUEUE_LENGTH, phone.state.queue.length - 2);
-  await yieldToEventLoop();
+async function waitForUploadProgress(phones: SimulatedPhone[]): Promise<void> {
+  const maxQueueLengths = phones.map(({ state }) =>
+    Math.max(MAX_ONLINE_QUEUE_LENGTH, state.queue.length - UPLOADS_PER_ROUND),
+  );
   await pollCondition(
-    () => phone.isUploadStalled || phone.state.queue.length <= maxQueueLength,
+    () =>
+      phones.every(
+        (phone, index) =>
+          phone.isUploadStalled || phone.state.queue.length <= maxQueueLengths[index],
+      ),
     UPLOAD_WAIT_TIMEOUT_MS,
   );
 }
@@ -73,7 +77,6 @@ export async function runSaleDay(context: SimulationContext, baskets: Basket[]):
     if (basket && !(await sellBasket(phone, basket, cashRecord, drawKillPoint(context)))) {
       waitingBaskets.unshift(basket);
     }
-    await waitForUploadProgress(phone);
   }
 
   async function sellUntil(remainingBasketCount: number): Promise<void> {
@@ -82,6 +85,7 @@ export async function runSaleDay(context: SimulationContext, baskets: Basket[]):
         phones.some((phone) => !phone.sellingBlock),
       );
       await Promise.all(phones.map(serveCustomer));
+      await waitForUploadProgress(phones);
     }
   }
 

@@ -1,60 +1,26 @@
+import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { connect, createServer, type Socket } from 'node:net';
-import { pipeline, type Duplex } from 'node:stream';
 import { URL } from 'node:url';
 
-import { listenOnLoopback, LOOPBACK_HOST } from '../stack/ports';
+import { LOOPBACK_HOST } from '../stack/ports';
 
 export interface TcpProxy {
   /** The target's URL, with the proxy's host and port. */
   url: string;
-  /** Cutting resets the open connections, and every new one. */
+  /** Cutting closes the open connections, and every new one. */
   setCut: (isCut: boolean) => void;
-  stop: () => Promise<void>;
+  stop: () => void;
 }
 
-/** Copies data in both directions, and destroys both sockets when either ends. */
-export function joinSockets(first: Duplex, second: Duplex): void {
-  function destroyBoth(): void {
-    first.destroy();
-    second.destroy();
-  }
-  pipeline(first, second, destroyBoth);
-  pipeline(second, first, destroyBoth);
-}
-
+/**
+ * The proxy is a process of its own. In the registers' event loop it would delay every database
+ * round trip, and with it each transaction that waits for the bazaar lock.
+ */
 export async function startTcpProxy(targetUrl: string, defaultPort: number): Promise<TcpProxy> {
-  const target = new URL(targetUrl);
-  const sockets = new Set<Socket>();
-  let isCut = false;
-
-  const server = createServer({ noDelay: true }, (socket) => {
-    if (isCut) {
-      socket.destroy();
-      return;
-    }
-    sockets.add(socket.on('close', () => sockets.delete(socket)));
-    joinSockets(
-      socket,
-      connect({ host: target.hostname, port: Number(target.port || defaultPort), noDelay: true }),
-    );
-  });
-  const proxyUrl = new URL(targetUrl);
-  proxyUrl.host = `${LOOPBACK_HOST}:${await listenOnLoopback(server)}`;
-
-  function setCut(value: boolean): void {
-    isCut = value;
-    for (const socket of isCut ? sockets : []) {
-      socket.destroy();
-    }
-  }
-
-  return {
-    url: proxyUrl.href,
-    setCut,
-    stop: async () => {
-      setCut(true);
-      await once(server.close(), 'close');
-    },
-  };
+  const url = new URL(targetUrl);
+  const target = [url.hostname, url.port || String(defaultPort)];
+  const child = fork(require.resolve('./tcpProxyProcess'), target, { execArgv: ['--import=tsx'] });
+  const [port] = (await once(child, 'message')) as [number];
+  url.host = `${LOOPBACK_HOST}:${port}`;
+  return { url: url.href, setCut: (isCut) => child.send(isCut), stop: () => child.kill() };
 }

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const POLL_INTERVAL_MS = 2;
+const POLL_INTERVAL_MS = 5;
 
 /** Returns whether `condition` became truthy within `timeoutMs`. */
 export async function pollCondition(condition: () => unknown, timeoutMs: number): Promise<boolean> {

@@ -2,20 +2,22 @@ import { ApiError, isTransientError } from '../api/apiError';
 import { uploadSale, type Sale, type SaleCreate } from '../api/generated';
 import { dequeueSale, setRejectionCode } from '../storage/queueSlice';
 import { saveHistoryEntries } from '../storage/saleHistory';
-import { selectConfirmedQueue } from '../storage/selectors';
 import type { RootState } from '../storage/store';
 import { addNotice, setPauseReason } from '../storage/syncStatusSlice';
 import type { RecordedSale } from '../storage/types';
 import type { SyncContext } from './types';
 import { getPauseReason } from './uploadPause';
 
-export function selectNextUpload(state: RootState): RecordedSale | undefined {
-  if (!state.session.user) {
-    return undefined;
-  }
-  return selectConfirmedQueue(state).find(
-    ({ sale, rejectionCode }) => !rejectionCode && !state.syncStatus.pauseReasons[sale.bazaarId],
+/** Runs on every state change, so it stops at the first match instead of filtering the queue. */
+export function selectNextUpload({
+  session,
+  queue,
+  syncStatus,
+}: RootState): RecordedSale | undefined {
+  const nextSale = queue.find(
+    ({ sale, rejectionCode }) => !rejectionCode && !syncStatus.pauseReasons[sale.bazaarId],
   )?.sale;
+  return session.user && nextSale?.id !== syncStatus.unconfirmedSale?.id ? nextSale : undefined;
 }
 
 function buildSaleBody(sale: RecordedSale): SaleCreate {
