@@ -115,7 +115,7 @@ async function runDevelopmentStack(): Promise<void> {
   await buildGoServer();
   const endpoints = await chooseEndpoints();
   const { host, apiPort, metroPort, previewPort } = endpoints;
-  const smtpSink = await startSmtpSink(printMail);
+  const smtpSink = await startSmtpSink();
   const server = await startGoServer({
     databaseUrl: postgres.url,
     redisUrl: redis.url,
@@ -135,6 +135,8 @@ async function runDevelopmentStack(): Promise<void> {
     waitUntilReady(`http://localhost:${previewPort}/status`),
   ]).then(() => {
     printSummary(endpoints);
+    // The mail before this point is the demo data's invitations, which are already accepted.
+    smtpSink.events.on('mail', printMail);
   });
   await Promise.race([startup, bundlerExit]);
   await bundlerExit;

@@ -10,15 +10,6 @@ export async function seedDemoData(apiUrl: string): Promise<void> {
 
   await createSampleBazaar({
     team,
-    content: childrenContent,
-    settings: { ...region, scanMode: 'laser' },
-    status: 'open',
-    vendorCount: 120,
-    itemsPerVendor: 50,
-    saleCount: 600,
-  });
-  await createSampleBazaar({
-    team,
     content: bicycleContent,
     settings: { ...region, scanMode: 'camera', useVendorPortal: true },
     status: 'setup',
@@ -43,5 +34,14 @@ export async function seedDemoData(apiUrl: string): Promise<void> {
     vendorCount: 42,
     itemsPerVendor: 0,
     saleCount: 60,
+  });
+  await createSampleBazaar({
+    team,
+    content: childrenContent,
+    settings: { ...region, scanMode: 'laser' },
+    status: 'open',
+    vendorCount: 120,
+    itemsPerVendor: 50,
+    saleCount: 600,
   });
 }

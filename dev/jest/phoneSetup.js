@@ -3,6 +3,9 @@ import { configure } from '@testing-library/react-native';
 // The default of 1 s is shorter than one render of the whole app on a loaded machine.
 configure({ asyncUtilTimeout: 15_000 });
 
+// React's development build captures a stack for each element, and Jest sets a depth of 100.
+Error.stackTraceLimit = 15;
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),

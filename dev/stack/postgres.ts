@@ -61,6 +61,6 @@ export async function createTestDatabase(): Promise<TestDatabase> {
   return { url: address.url, drop: () => dropDatabase(address) };
 }
 
-export function getTestPostgresAddress(): ServiceAddress {
+function getTestPostgresAddress(): ServiceAddress {
   return readServiceAddress('TEST_DATABASE_URL', 'postgres://postgres@127.0.0.1:5432/postgres');
 }

@@ -1,4 +1,5 @@
 import { simpleParser } from 'mailparser';
+import mitt, { type Emitter } from 'mitt';
 import { promisify } from 'node:util';
 import { SMTPServer } from 'smtp-server';
 
@@ -15,12 +16,14 @@ export interface SmtpSink {
   port: number;
   /** In order of arrival. */
   mails: Mail[];
+  events: Emitter<{ mail: Mail }>;
   stop: () => Promise<void>;
 }
 
 /** Starts an SMTP server on the loopback interface that stores every mail and forwards none. */
-export async function startSmtpSink(onMail?: (mail: Mail) => void): Promise<SmtpSink> {
+export async function startSmtpSink(): Promise<SmtpSink> {
   const mails: Mail[] = [];
+  const events = mitt<{ mail: Mail }>();
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -30,7 +33,7 @@ export async function startSmtpSink(onMail?: (mail: Mail) => void): Promise<Smtp
         const recipients = session.envelope.rcptTo.map(({ address }) => address);
         const mail = { recipients, replyTo: replyTo?.value[0]?.address, subject, text };
         mails.push(mail);
-        onMail?.(mail);
+        events.emit('mail', mail);
         acknowledgeMail();
       }, acknowledgeMail);
     },
@@ -40,5 +43,5 @@ export async function startSmtpSink(onMail?: (mail: Mail) => void): Promise<Smtp
     console.warn(`SMTP connection failed: ${error.message}`);
   });
   const port = await listenOnLoopback(smtpServer.server);
-  return { port, mails, stop: promisify(smtpServer.close.bind(smtpServer)) };
+  return { port, mails, events, stop: promisify(smtpServer.close.bind(smtpServer)) };
 }

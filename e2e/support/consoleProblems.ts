@@ -8,6 +8,8 @@ const IGNORED_MESSAGES = [
   /^Failed to initialize devtools client/,
   // Only a phone has the native animation driver that react-native-paper requests.
   /^Animated: `useNativeDriver` is not supported/,
+  // Only the bottom sheet's browser build logs this, for each BottomSheetTextInput.
+  /^could not find scrollable ref!/,
   // The Playwright configuration turns this setting on.
   /^\[Reanimated\] Reduced motion setting is enabled/,
 ];
