@@ -4,6 +4,7 @@ export interface Random {
   /** Both bounds are inclusive. */
   drawInteger: (min: number, max: number) => number;
   drawElement: <Element>(elements: readonly Element[]) => Element;
+  shuffleElements: <Element>(elements: readonly Element[]) => Element[];
 }
 
 /** The same `seed` gives the same sequence. */
@@ -14,5 +15,18 @@ export function createRandom(seed: number): Random {
     return unsafeUniformIntDistribution(min, max, generator);
   }
 
-  return { drawInteger, drawElement: (elements) => elements[drawInteger(0, elements.length - 1)] };
+  function shuffleElements<Element>(elements: readonly Element[]): Element[] {
+    const result = [...elements];
+    for (let index = result.length - 1; index > 0; index -= 1) {
+      const otherIndex = drawInteger(0, index);
+      [result[index], result[otherIndex]] = [result[otherIndex], result[index]];
+    }
+    return result;
+  }
+
+  return {
+    drawInteger,
+    shuffleElements,
+    drawElement: (elements) => elements[drawInteger(0, elements.length - 1)],
+  };
 }

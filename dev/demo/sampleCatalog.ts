@@ -1,5 +1,5 @@
-import type { Item, Vendor } from '../../src/api/generated';
-import type { BazaarFixture, ItemFields, VendorFields } from '../fixtures/BazaarFixture';
+import type { Item, ItemCreate, Vendor } from '../../src/api/generated';
+import type { BazaarFixture, VendorFields } from '../fixtures/BazaarFixture';
 import type { SampleContent } from './content';
 import { createRandom, type Random } from './random';
 
@@ -22,7 +22,11 @@ export interface SampleCatalog {
 }
 
 /** The name lists have coprime lengths, so names repeat only after all combinations. */
-function generateVendor(number: number, content: SampleContent, random: Random): VendorFields {
+export function generateVendor(
+  number: number,
+  content: SampleContent,
+  random: Random,
+): VendorFields {
   const firstName = content.firstNames[(number - 1) % content.firstNames.length];
   const lastName = content.lastNames[(number - 1) % content.lastNames.length];
   const localPart = `${firstName}.${lastName}`.normalize('NFD').replace(/[^a-z.-]/gi, '');
@@ -31,13 +35,16 @@ function generateVendor(number: number, content: SampleContent, random: Random):
     name: `${firstName} ${lastName}`,
     email: `${localPart.toLowerCase()}@example.com`,
     // Ofcom reserves 07700 900000 to 900999 for fiction.
-    phone: `+44 7700 ${900_000 + number}`,
+    phone: `+44 7700 ${900_000 + (number % 1000)}`,
     payoutNote: number % 4 === 1 ? random.drawElement(content.payoutNotes) : undefined,
     iban: number % 5 === 1 ? 'DE89370400440532013000' : undefined,
   };
 }
 
-function generateItem(content: SampleContent, random: Random): ItemFields {
+export function generateItem(
+  content: SampleContent,
+  random: Random,
+): Pick<ItemCreate, 'description' | 'size' | 'priceCents'> {
   const { descriptions, details, sizes, priceRangeCents } = random.drawElement(content.categories);
   const priceCents = random.drawInteger(...priceRangeCents);
   return {
