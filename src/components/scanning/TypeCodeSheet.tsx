@@ -106,7 +106,7 @@ function TypeCodeForm({
     <>
       <AppInput
         label={t('typeCode.field')}
-        placeholder="42/17"
+        placeholder={t('typeCode.placeholder')}
         value={text}
         onChangeText={setText}
         onSubmitEditing={({ nativeEvent }) => {

@@ -8,6 +8,7 @@ import { ScannerField } from '../../components/scanning/ScannerField';
 import { useToast } from '../../context/ToastContext';
 import { useCart } from '../../hooks/useCart';
 import { useCartActions } from '../../hooks/useCartActions';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useRegister } from '../../hooks/useRegister';
 import { useScanFeedback } from '../../hooks/useScanFeedback';
@@ -25,6 +26,7 @@ export function PaymentScreen({ navigation }: StackScreenProps<'Payment'>): Reac
   const liveCart = useCart();
   const { completeSale } = useCartActions();
   const { sellingBlock } = useRegister();
+  const { formatAmount } = useFormatter();
   const { showToast } = useToast();
   const playFeedback = useScanFeedback();
   // Completing the sale empties the cart before the receipt has replaced this screen.
@@ -89,10 +91,10 @@ export function PaymentScreen({ navigation }: StackScreenProps<'Payment'>): Reac
             message={t('payment.storageFailedMessage')}
           />
         )}
-        <View style={styles.total}>
-          <HeadlineAmount label={t('payment.total')} cents={totalCents} />
+        <View style={styles.figures}>
+          <HeadlineAmount label={t('payment.total')} amount={formatAmount(totalCents)} />
+          <TenderSummary totalCents={totalCents} tenderedCents={tenderedCents} />
         </View>
-        <TenderSummary totalCents={totalCents} tenderedCents={tenderedCents} />
         <QuickAmounts
           totalCents={totalCents}
           tenderedCents={tenderedCents}
@@ -120,5 +122,5 @@ const useStyles = createStylesHook(({ spacing }) => ({
     marginBottom: -spacing.md,
     paddingHorizontal: spacing.page,
   },
-  total: { flexGrow: 1, justifyContent: 'center' },
+  figures: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.sm },
 }));

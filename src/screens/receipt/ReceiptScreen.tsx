@@ -14,6 +14,7 @@ import {
 import { CodeReader } from '../../components/scanning/CodeReader';
 import { useCodeReader } from '../../components/scanning/useCodeReader';
 import { useBazaar } from '../../hooks/useBazaar';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
@@ -33,6 +34,7 @@ export function ReceiptScreen({ navigation, route }: StackScreenProps<'Receipt'>
   const styles = useStyles();
   const { scanMode } = useBazaar();
   const { registerName } = useRegister();
+  const { formatAmount } = useFormatter();
   const isCompact = useIsCompactHeight();
   const isOnline = useIsOnline();
   const query = useLocalSale(route.params.saleId);
@@ -77,9 +79,12 @@ export function ReceiptScreen({ navigation, route }: StackScreenProps<'Receipt'>
             <>
               <View style={styles.headline}>
                 {sale.changeCents > 0 ? (
-                  <HeadlineAmount label={t('receipt.giveChange')} cents={sale.changeCents} />
+                  <HeadlineAmount
+                    label={t('receipt.giveChange')}
+                    amount={formatAmount(sale.changeCents)}
+                  />
                 ) : (
-                  <HeadlineAmount label={t('receipt.paidExactly')} cents={sale.totalCents} />
+                  <HeadlineAmount label={t('receipt.paidExactly')} amount={t('receipt.noChange')} />
                 )}
               </View>
               {!isOnline && <SyncBanner />}

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import { AppText, FittedText } from '../../../components';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useFormatter } from '../../../hooks/useFormatter';
+
+/** The longest text that fits a 360 pt screen at the display size. */
+const MAX_DISPLAY_LENGTH = 11;
 
 /** The figure that the cashier says aloud. */
-export function HeadlineAmount({ label, cents }: { label: string; cents: number }): ReactElement {
-  const amount = useFormatter().formatAmount(cents);
+export function HeadlineAmount({ label, amount }: { label: string; amount: string }): ReactElement {
   const description = `${label} ${amount}`;
   useAnnouncement(description);
 
@@ -16,7 +17,10 @@ export function HeadlineAmount({ label, cents }: { label: string; cents: number 
       <AppText variant="overline" color="secondary" align="center">
         {label}
       </AppText>
-      <FittedText variant="display" align="center">
+      <FittedText
+        variant={amount.length > MAX_DISPLAY_LENGTH ? 'figure' : 'display'}
+        align="center"
+      >
         {amount}
       </FittedText>
     </View>

@@ -5,11 +5,12 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, IconButton } from '../../../components';
+import { AppButton, Badge, IconButton } from '../../../components';
 import type { CodeReaderState } from '../../../components/scanning/useCodeReader';
 import { useBazaar } from '../../../hooks/useBazaar';
 import { useOpenTab } from '../../../hooks/useOpenTab';
 import { useRegister } from '../../../hooks/useRegister';
+import { createStylesHook } from '../../../theme';
 import { RegisterMenu } from './RegisterMenu';
 
 interface HeaderActionsProps {
@@ -19,6 +20,7 @@ interface HeaderActionsProps {
 
 export function HeaderActions({ reader, onRename }: HeaderActionsProps): ReactElement {
   const { t } = useTranslation(['register', 'common']);
+  const styles = useStyles();
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const { scanMode } = useBazaar();
@@ -39,7 +41,13 @@ export function HeaderActions({ reader, onRename }: HeaderActionsProps): ReactEl
       {/* The keypad of this mode occupies the row that holds these buttons in the other modes. */}
       {scanMode === 'none' && (
         <>
-          <IconButton icon={Keyboard} label={t('typeCode.title')} onPress={reader.openTypedCode} />
+          <AppButton
+            label={t('entry.typeCode')}
+            icon={Keyboard}
+            variant="secondary"
+            onPress={reader.openTypedCode}
+            style={styles.button}
+          />
           <IconButton
             icon={Search}
             label={t('find.title')}
@@ -57,3 +65,12 @@ export function HeaderActions({ reader, onRename }: HeaderActionsProps): ReactEl
     </>
   );
 }
+
+const useStyles = createStylesHook(({ spacing, radii, sizes }) => ({
+  button: {
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.tile,
+  },
+}));
