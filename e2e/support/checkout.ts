@@ -2,8 +2,16 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { i18n } from '../../src/i18n';
+import type { Device } from './Device';
 
 const english = i18n.getFixedT('en');
+
+/** Goes from the dashboard to a register that has its catalog and may sell. */
+export async function openRegister(device: Device, t: TFunction = english): Promise<Device> {
+  await expect(device.page.getByText(t('dashboard:readiness.ready.title'))).toBeVisible();
+  await device.openDestination('Register');
+  return device;
+}
 
 /** Clicks the topmost button of that name, so a dialog's wins over its screen's. */
 export async function clickButton(page: Page, name: string | RegExp): Promise<void> {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApiClient } from '../hooks/useApiClient';
@@ -24,5 +25,7 @@ export function useRegisterList(): UseQueryResult<RegisterDetail[]> {
         }),
       ),
     refetchInterval: POLL_INTERVAL_MS,
+    // The dashboard stays mounted behind the other tabs.
+    subscribed: useIsFocused(),
   });
 }

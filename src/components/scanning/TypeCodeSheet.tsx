@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 
 import {
   AppButton,
@@ -34,9 +34,15 @@ interface TypeCodeSheetProps {
 /** A code has no check digit, so the sheet shows the item before the code is submitted. */
 export function TypeCodeSheet({ onClose, ...formProps }: TypeCodeSheetProps): ReactElement {
   const { t } = useTranslation('register');
+  const inputRef = useRef<TextInput>(null);
   return (
-    <Sheet isOpen title={t('typeCode.title')} onClose={onClose}>
-      <TypeCodeForm {...formProps} />
+    <Sheet
+      isOpen
+      title={t('typeCode.title')}
+      onOpened={() => inputRef.current?.focus()}
+      onClose={onClose}
+    >
+      <TypeCodeForm inputRef={inputRef} {...formProps} />
     </Sheet>
   );
 }
@@ -46,7 +52,8 @@ function TypeCodeForm({
   initialText = '',
   submitLabel,
   onSubmit,
-}: Omit<TypeCodeSheetProps, 'onClose'>): ReactElement {
+  inputRef,
+}: Omit<TypeCodeSheetProps, 'onClose'> & { inputRef: Ref<TextInput> }): ReactElement {
   const { t } = useTranslation('register');
   const styles = useStyles();
   const { formatAmount } = useFormatter();
@@ -105,6 +112,7 @@ function TypeCodeForm({
   return (
     <>
       <AppInput
+        ref={inputRef}
         label={t('typeCode.field')}
         placeholder={t('typeCode.placeholder')}
         value={text}
@@ -112,7 +120,6 @@ function TypeCodeForm({
         onSubmitEditing={({ nativeEvent }) => {
           submitText(nativeEvent.text);
         }}
-        autoFocus
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

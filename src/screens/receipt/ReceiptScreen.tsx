@@ -15,7 +15,6 @@ import { CodeReader } from '../../components/scanning/CodeReader';
 import { useCodeReader } from '../../components/scanning/useCodeReader';
 import { useBazaar } from '../../hooks/useBazaar';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useLocalSale } from '../../hooks/useLocalSales';
@@ -35,7 +34,6 @@ export function ReceiptScreen({ navigation, route }: StackScreenProps<'Receipt'>
   const { scanMode } = useBazaar();
   const { registerName } = useRegister();
   const { formatAmount } = useFormatter();
-  const isCompact = useIsCompactHeight();
   const isOnline = useIsOnline();
   const query = useLocalSale(route.params.saleId);
   const reader = useCodeReader();
@@ -70,8 +68,8 @@ export function ReceiptScreen({ navigation, route }: StackScreenProps<'Receipt'>
         </>
       }
     >
-      <View style={[styles.checkmark, isCompact && styles.compactCheckmark]}>
-        <Icon icon={Check} color="success" size={isCompact ? 'large' : 'huge'} />
+      <View style={styles.checkmark}>
+        <Icon icon={Check} color="success" size="huge" />
       </View>
       <QueryContent query={query} skeleton={<SkeletonRows rowCount={3} />}>
         {() =>
@@ -98,6 +96,7 @@ export function ReceiptScreen({ navigation, route }: StackScreenProps<'Receipt'>
 }
 
 const useStyles = createStylesHook(({ tints, spacing, radii, sizes }) => ({
+  // Its height keeps the change clear of the toast about a failed upload.
   checkmark: {
     alignSelf: 'center',
     alignItems: 'center',
@@ -108,6 +107,5 @@ const useStyles = createStylesHook(({ tints, spacing, radii, sizes }) => ({
     borderRadius: radii.pill,
     backgroundColor: tints.success,
   },
-  compactCheckmark: { width: sizes.control, height: sizes.control, marginTop: spacing.md },
   headline: { marginBottom: spacing.sm },
 }));

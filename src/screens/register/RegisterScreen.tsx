@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { TabScreen } from '../../components';
 import { CodeReader } from '../../components/scanning/CodeReader';
@@ -40,18 +40,25 @@ export function RegisterScreen(): ReactElement {
       hasPadding={false}
     >
       <View style={styles.body}>
-        <SyncBanner />
-        {canSell && <CatalogNotice />}
-        {/* A blocked register keeps its scanner field, so that a scan is refused audibly. */}
-        <CodeReader
-          reader={reader}
-          isCameraHidden={!canSell}
-          submitLabel={t('addToCart')}
-          isScannerPaused={nameSheet.isOpen}
-          onCode={cartInput.addCode}
-          onUnreadable={cartInput.refuseUnreadable}
-        />
-        <RefusalNotice cartInput={cartInput} />
+        <ScrollView
+          keyboardShouldPersistTaps="always"
+          alwaysBounceVertical={false}
+          style={styles.notices}
+          contentContainerStyle={styles.noticesContent}
+        >
+          <SyncBanner />
+          {canSell && <CatalogNotice />}
+          {/* A blocked register keeps its scanner field, so that a scan is refused audibly. */}
+          <CodeReader
+            reader={reader}
+            isCameraHidden={!canSell}
+            submitLabel={t('addToCart')}
+            isScannerPaused={nameSheet.isOpen}
+            onCode={cartInput.addCode}
+            onUnreadable={cartInput.refuseUnreadable}
+          />
+          <RefusalNotice cartInput={cartInput} />
+        </ScrollView>
         {canSell ? (
           <Checkout reader={reader} cartInput={cartInput} onRename={nameSheet.onOpen} />
         ) : (
@@ -74,4 +81,8 @@ export function RegisterScreen(): ReactElement {
 
 const useStyles = createStylesHook(({ spacing }) => ({
   body: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.page },
+  // On a small screen the notices scroll, so that they never push the total out of view.
+  notices: { flexGrow: 0, marginTop: -spacing.md },
+  // The padding also gives the scanner field's parent a height, which Android needs for the focus.
+  noticesContent: { gap: spacing.sm, paddingTop: spacing.sm },
 }));

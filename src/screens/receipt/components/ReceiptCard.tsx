@@ -38,10 +38,12 @@ export function ReceiptCard({ sale }: { sale: SaleRecord }): ReactElement {
       <View style={styles.lines}>
         {sale.lines.slice(0, MAX_VISIBLE_LINE_COUNT).map((line) => (
           <View key={line.id} accessible style={styles.line}>
-            <AppText color="secondary" style={styles.code}>
-              {line.item?.code ?? t('line.noCode')}
-            </AppText>
-            <AppText style={styles.fill}>{getLineTitle(line)}</AppText>
+            <View style={styles.item}>
+              <AppText color="secondary" style={styles.code}>
+                {line.item?.code ?? t('line.noCode')}
+              </AppText>
+              <AppText style={styles.description}>{getLineTitle(line)}</AppText>
+            </View>
             <AppText style={styles.amount}>{formatAmount(line.priceCents)}</AppText>
           </View>
         ))}
@@ -66,6 +68,9 @@ const useStyles = createStylesHook(({ spacing }) => ({
   fill: { flex: 1 },
   lines: { gap: spacing.sm },
   line: { flexDirection: 'row', gap: spacing.sm },
-  code: { minWidth: '22%', fontVariant: ['tabular-nums'] },
+  // A description that needs more than one line starts below its code.
+  item: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  code: { minWidth: '27%', fontVariant: ['tabular-nums'] },
+  description: { maxWidth: '100%' },
   amount: { fontVariant: ['tabular-nums'] },
 }));

@@ -78,7 +78,7 @@ export function ManualLineEntry({
 const useStyles = createStylesHook(({ spacing }) => ({
   entry: { gap: spacing.sm },
   fields: { flexDirection: 'row', gap: spacing.sm },
-  vendor: { width: '27%' },
+  vendor: { width: '26%' },
   price: { flex: 1 },
   inlineButton: { minWidth: '25%', gap: spacing.xs, paddingHorizontal: spacing.sm },
   button: { marginTop: spacing.xs },

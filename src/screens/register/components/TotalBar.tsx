@@ -7,6 +7,9 @@ import { AppButton, AppText, FittedText } from '../../../components';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { createStylesHook } from '../../../theme';
 
+/** The longest total that fits beside the button on a 360 pt screen at the figure size. */
+const MAX_FIGURE_LENGTH = 10;
+
 interface TotalBarProps {
   lineCount: number;
   totalCents: number;
@@ -36,7 +39,9 @@ export function TotalBar({
         <AppText variant="caption" color="secondary">
           {items}
         </AppText>
-        <FittedText variant="figure">{total}</FittedText>
+        <FittedText variant={total.length > MAX_FIGURE_LENGTH ? 'figureSmall' : 'figure'}>
+          {total}
+        </FittedText>
       </View>
       <AppButton
         label={t('payCash')}
