@@ -40,7 +40,7 @@ func TestPreSortedBazaarExportsItemsInCodeOrder(t *testing.T) {
 	f := newFixture(t, JSON{"preSorted": true, "locale": "de-DE"})
 	f.createMixedItems()
 
-	expected := "\ufeffVerkäufernummer;Artikelnummer;Code;Bezeichnung;Größe;Preis;Status;Abholung\r\n" +
+	expected := "\ufeffVerkäufernummer;Artikelnummer;Code;Beschreibung;Größe;Preis;Status;Abholung\r\n" +
 		"7;1;\"\t0007001\";Jacke;98;4,50;Erfasst;\r\n" +
 		"7;2;\"\t0007002\";Pullover, 100% Wolle;;4,50;Erfasst;\r\n" +
 		"42;1;\"\t0042001\";Regenjacke grün;104;4,50;Erfasst;\r\n" +

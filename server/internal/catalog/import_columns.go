@@ -60,6 +60,7 @@ var itemFieldColumns = []spreadsheet.Column{
 	{Name: "itemNo", TitlePatterns: spreadsheet.CompileTitlePatterns(
 		`(`+itemTitle+`|art|tag|label|etikett(en)?)`+numberTitle,
 		`(lfde?|laufende|pos|positions)?`+numberTitle+`|pos|position`,
+		itemTitle+`?code`,
 	)},
 }
 

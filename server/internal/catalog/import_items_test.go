@@ -88,7 +88,7 @@ func TestItemColumnsAreRecognizedByTitle(t *testing.T) {
 	}
 	for _, header := range []string{
 		"Vendor number;Item number;Description;Size;Price;Code",
-		"vendor_no;itemNo;item_description;SIZE;price_eur;notes",
+		"vendor_no;item_code;item_description;SIZE;price_eur;notes",
 		"Consignor #;Tag #;Item;Size/Age;Price ($);Original price",
 		"Seller ID;No.;Product name;Shoe size;Asking price;Price",
 		"Verkäufer-Nr.;Art.-Nr.;Artikelbezeichnung;Größe;Preis in €;Neupreis",

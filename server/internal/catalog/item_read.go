@@ -28,6 +28,7 @@ type ItemFilter struct {
 	Status   *dbgen.ItemStatus
 	Code     string
 	// Search holds words that must all occur in the code, the description or the size.
+	// "42/17" also finds the code 0042017.
 	Search string
 }
 
@@ -82,6 +83,10 @@ func queryItems(
 		return nil, err
 	}
 	bazaar, search := access.Bazaar, input.NormalizeLine(filter.Search)
+	searchCode := ""
+	if vendorNumber, itemNo, isCode := ParseCode(search); isCode {
+		searchCode = formatCode(vendorNumber, itemNo)
+	}
 	after := ItemKey{Sequence: math.MaxInt}
 	assignIfPresent(&after, request.After)
 
@@ -92,12 +97,12 @@ func queryItems(
 			vendorNumber = vendor.Number
 		}
 		return queries.SearchVendorItems(ctx, dbgen.SearchVendorItemsParams{
-			BazaarID: bazaar.ID, VendorNumber: vendorNumber, Code: filter.Code, Status: filter.Status, Search: search,
+			BazaarID: bazaar.ID, VendorNumber: vendorNumber, Code: filter.Code, Status: filter.Status, Search: search, SearchCode: searchCode,
 			IsCodeOrder: bazaar.PreSorted, AfterCode: after.Code, BeforeSequence: after.Sequence, RowLimit: request.RowLimit(),
 		})
 	case search != "" || filter.Status != nil && *filter.Status == dbgen.ItemStatusWithdrawn:
 		return queries.SearchItems(ctx, dbgen.SearchItemsParams{
-			BazaarID: bazaar.ID, Status: filter.Status, Search: search,
+			BazaarID: bazaar.ID, Status: filter.Status, Search: search, SearchCode: searchCode,
 			IsCodeOrder: bazaar.PreSorted, AfterCode: after.Code, BeforeSequence: after.Sequence, RowLimit: request.RowLimit(),
 		})
 	case bazaar.PreSorted:

@@ -65,6 +65,7 @@ func TestItemFiltersApplyInBothOrders(t *testing.T) {
 		"search=" + url.QueryEscape("mütz"): {"0042002"},
 		"search=mutze":                      {"0042002"},
 		"search=0007":                       {"0007001", "0007002"},
+		"search=42/3":                       {"0042003"},
 		"search=%25":                        {"0007002"},
 	}
 	for _, isPreSorted := range []bool{false, true} {

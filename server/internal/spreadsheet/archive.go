@@ -93,10 +93,11 @@ func checkCellPart(part *zip.File) error {
 	input := &io.LimitedReader{R: content}
 	decoder := xml.NewDecoder(input)
 	decoder.CharsetReader = charset.NewReaderLabel
-	// recordDepth is the depth of the open row or shared string, whose tokens share one byte limit.
-	var depth, recordDepth, valueCount, sharedStringCount int
+	var counter elementCounter
 	for {
-		if recordDepth == 0 {
+		// The tokens of one row or shared string share one byte limit.
+		isOutsideRecord := counter.recordDepth == 0
+		if isOutsideRecord {
 			input.N = maxRowBytes
 		}
 		token, err := decoder.Token()
@@ -111,25 +112,65 @@ func checkCellPart(part *zip.File) error {
 		}
 		switch element := token.(type) {
 		case xml.StartElement:
-			depth++
-			switch name := element.Name.Local; {
-			case name == "row" && recordDepth == 0:
-				recordDepth, valueCount, input.N = depth, 0, maxRowXMLBytes
-			case name == "si" && recordDepth == 0:
-				recordDepth = depth
-				sharedStringCount++
-			case name == "v" || name == "is" || name == "c" && recordDepth == 0:
-				valueCount++
+			if isOutsideRecord && element.Name.Local == "row" {
+				input.N = maxRowXMLBytes
 			}
+			counter.openElement(element.Name.Local)
 		case xml.EndElement:
-			if depth == recordDepth {
-				recordDepth = 0
-			}
-			depth--
+			counter.closeElement()
 		}
-		if depth > maxXMLDepth || valueCount > maxColumnCount || sharedStringCount > maxSharedStringCount {
-			return newFileTooLargeError("%s must have at most %d values in a row, %d texts and %d levels",
-				part.Name, maxColumnCount, maxSharedStringCount, maxXMLDepth)
+		if err := counter.checkLimits(part.Name); err != nil {
+			return err
 		}
+	}
+}
+
+// elementCounter measures the XML of a sheet or of the shared strings.
+type elementCounter struct {
+	depth int
+	// recordDepth is the depth of the open row or shared string, or 0.
+	recordDepth       int
+	rowValueCount     int
+	filledRowCount    int
+	sharedStringCount int
+}
+
+func (c *elementCounter) openElement(name string) {
+	c.depth++
+	switch {
+	case name == "row" && c.recordDepth == 0:
+		c.recordDepth, c.rowValueCount = c.depth, 0
+	case name == "si" && c.recordDepth == 0:
+		c.recordDepth = c.depth
+	// excelize adds a cell outside any row to the previous row.
+	case name == "v" || name == "is" || name == "c" && c.recordDepth == 0:
+		if c.rowValueCount++; c.rowValueCount == 1 {
+			c.filledRowCount++
+		}
+	}
+	if name == "si" {
+		c.sharedStringCount++
+	}
+}
+
+func (c *elementCounter) closeElement() {
+	if c.depth == c.recordDepth {
+		c.recordDepth = 0
+	}
+	c.depth--
+}
+
+func (c *elementCounter) checkLimits(partName string) error {
+	switch {
+	case c.filledRowCount > maxHeaderRowNumber+MaxRowCount:
+		return newTooManyRowsError()
+	case c.rowValueCount > maxColumnCount:
+		return newFileTooLargeError("%s must have at most %d values in a row", partName, maxColumnCount)
+	case c.sharedStringCount > maxSharedStringCount:
+		return newFileTooLargeError("%s must have at most %d texts", partName, maxSharedStringCount)
+	case c.depth > maxXMLDepth:
+		return newFileTooLargeError("%s must nest at most %d elements", partName, maxXMLDepth)
+	default:
+		return nil
 	}
 }

@@ -82,8 +82,7 @@ func readRows(source records, header header, columns []Column) (Table, error) {
 			continue
 		}
 		if len(table.Rows) == MaxRowCount {
-			return Table{}, apperror.Unprocessable(apperror.CodeFileHasTooManyRows,
-				"file must have at most %d rows", MaxRowCount)
+			return Table{}, newTooManyRowsError()
 		}
 		table.Rows = append(table.Rows, header.buildRow(record, columns))
 	}
@@ -122,4 +121,8 @@ func isLetterOrDigit(character rune) bool {
 
 func newFileTooLargeError(format string, arguments ...any) error {
 	return apperror.Unprocessable(apperror.CodeFileTooLarge, format, arguments...)
+}
+
+func newTooManyRowsError() error {
+	return apperror.Unprocessable(apperror.CodeFileHasTooManyRows, "file must have at most %d rows", MaxRowCount)
 }

@@ -14,7 +14,7 @@ const (
 	maxInMemoryPartBytes = 2 << 20
 	// maxSheetTextBytes bounds a sheet after its shared strings are expanded. A cell counts one byte more
 	// than its text.
-	maxSheetTextBytes = 20 << 20
+	maxSheetTextBytes = 10 << 20
 )
 
 // readWorkbookTable reads the one visible sheet that holds a list.

@@ -154,6 +154,13 @@ func TestReadTableRefusesWorkbookThatUnpacksLargeInLittleMemory(t *testing.T) {
 	}
 }
 
+func TestReadTableRefusesSheetPastRowLimitBeforeItsEnd(t *testing.T) {
+	sheet := buildSheetXML(strings.Repeat("<row><c><v>1</v></c></row>", spreadsheet.MaxRowCount+100) + "<malformed")
+	content := replacePart(t, encodeWorkbook(t, newWorkbook(t, listRowValues)), firstSheetPart, sheet)
+
+	assert.Equal(t, apperror.CodeFileHasTooManyRows, readErrorCode(content))
+}
+
 func TestReadTableDoesNotLoadStyles(t *testing.T) {
 	styles := "<styleSheet><cellXfs>" + strings.Repeat("<xf/>", 2_000_000) + "</cellXfs></styleSheet>"
 	content := replacePart(t, encodeWorkbook(t, newWorkbook(t, listRowValues)), "xl/styles.xml", styles)

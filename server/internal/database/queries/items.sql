@@ -28,7 +28,7 @@ LIMIT @row_limit::integer;
 -- Reads the bazaar in table order. Where few items match, that is 3 to 5 times faster than index order.
 SELECT * FROM items
 WHERE bazaar_id = @bazaar_id AND deleted_at IS NULL
-  AND search_text LIKE ALL ((SELECT build_search_patterns(@search))::text[])
+  AND (search_text LIKE ALL ((SELECT build_search_patterns(@search))::text[]) OR code = @search_code)
   AND coalesce(status = sqlc.narg(status)::item_status, true)
   AND CASE WHEN @is_code_order::boolean THEN code > @after_code ELSE sequence < @before_sequence END
 ORDER BY CASE WHEN @is_code_order::boolean THEN code END, sequence DESC
@@ -41,7 +41,7 @@ WHERE vendor_id = (
     WHERE vendors.bazaar_id = @bazaar_id AND vendors.number = @vendor_number AND vendors.deleted_at IS NULL
   )
   AND items.deleted_at IS NULL AND @code::text IN ('', code)
-  AND search_text LIKE ALL ((SELECT build_search_patterns(@search))::text[])
+  AND (search_text LIKE ALL ((SELECT build_search_patterns(@search))::text[]) OR code = @search_code)
   AND coalesce(status = sqlc.narg(status)::item_status, true)
   AND CASE WHEN @is_code_order::boolean THEN code > @after_code ELSE sequence < @before_sequence END
 ORDER BY CASE WHEN @is_code_order::boolean THEN code END, sequence DESC
