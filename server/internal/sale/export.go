@@ -30,12 +30,8 @@ func (s *Service) ExportSaleLines(ctx context.Context, actor authz.Actor, bazaar
 			return err
 		}
 		translator := i18n.NewTranslator(tx.Bazaar.Locale)
-		titles := make([]string, len(exportColumns))
-		for index, column := range exportColumns {
-			titles[index] = translator.Translate("sale.column."+column, nil)
-		}
 		writer := spreadsheet.NewWriter(output, tx.Bazaar.Locale)
-		writer.WriteHeader(titles...)
+		writer.WriteHeader(translator.TranslateAll("sale.column.", exportColumns)...)
 
 		request := database.PageRequest[database.TimeKey]{Size: exportPageSize}
 		for {

@@ -31,12 +31,8 @@ func (s *Service) ExportSettlements(ctx context.Context, actor authz.Actor, baza
 			return err
 		}
 		translator := i18n.NewTranslator(tx.Bazaar.Locale)
-		titles := make([]string, len(exportColumns))
-		for index, column := range exportColumns {
-			titles[index] = translator.Translate("settlement.column."+column, nil)
-		}
 		writer := spreadsheet.NewWriter(output, tx.Bazaar.Locale)
-		writer.WriteHeader(titles...)
+		writer.WriteHeader(translator.TranslateAll("settlement.column.", exportColumns)...)
 		for _, settlement := range settlements {
 			writer.WriteRow(buildExportRow(translator, location, settlement)...)
 		}
