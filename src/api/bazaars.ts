@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
@@ -24,6 +25,8 @@ export function useSummary(): UseQueryResult<Summary> {
   const client = useApiClient();
   const bazaarId = useBazaarId();
   return useQuery({
+    // The dashboard stays mounted behind the register, where every sale would refetch it.
+    subscribed: useIsFocused(),
     queryKey: getBazaarQueryKey(bazaarId, 'summary'),
     queryFn: async ({ signal }) => (await getSummary({ client, path: { bazaarId }, signal })).data,
   });
