@@ -44,7 +44,7 @@ export function setUpMemoryServer(): () => MemoryServer {
 }
 
 /** Renders the whole app on what `services` has stored, and waits for its first screen. */
-export async function startApp(services: FakeServices): Promise<void> {
+async function startApp(services: FakeServices): Promise<void> {
   render(<App services={services} />);
   await screen.findAllByRole('heading');
 }

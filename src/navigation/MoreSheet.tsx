@@ -38,6 +38,7 @@ export function MoreSheet({ isOpen, onClose, activeName }: MoreSheetProps): Reac
       onClose={onClose}
     >
       <QuickActions
+        layout="grid"
         actions={getMoreDestinations(bazaar).map(({ name, icon, tone, labelKey }) => ({
           label: t(labelKey),
           icon,

@@ -1,5 +1,5 @@
 export const MIN_PRICE_CENTS = 10;
-export const MAX_PRICE_CENTS = 999_999;
+const MAX_PRICE_CENTS = 999_999;
 
 export type ParsedAmount = { cents: number } | { error: 'invalid' | 'ambiguous' };
 

@@ -8,7 +8,6 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { Tile } from './Tile';
 
-const MAX_LINE_ACTION_COUNT = 4;
 /** Fits a word of 15 letters at 100% text size. */
 const MIN_GRID_COLUMN_WIDTH = 112;
 
@@ -18,15 +17,21 @@ export interface QuickAction extends Action {
   isHighlighted?: boolean;
 }
 
-/** Up to four icon buttons share a line, and wrap if large text needs it. More form a grid. */
-export function QuickActions({ actions }: { actions: readonly QuickAction[] }): ReactElement {
+interface QuickActionsProps {
+  actions: readonly QuickAction[];
+  /** A line holds up to four buttons, and wraps if large text needs the width. */
+  layout?: 'line' | 'grid';
+}
+
+export function QuickActions({ actions, layout = 'line' }: QuickActionsProps): ReactElement {
   const { spacing } = useTheme();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const lineWidth = width - 2 * spacing.page + spacing.sm;
-  const columnCount = lineWidth / 3 >= MIN_GRID_COLUMN_WIDTH * fontScale ? 3 : 2;
+  const canFitThreeColumns = lineWidth >= 3 * MIN_GRID_COLUMN_WIDTH * fontScale;
+  const columnCount = canFitThreeColumns && actions.length !== 4 ? 3 : 2;
   const widthStyle =
-    actions.length > MAX_LINE_ACTION_COUNT
+    layout === 'grid'
       ? { width: Math.floor(lineWidth / columnCount) - spacing.sm }
       : styles.lineAction;
 

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { View, type AccessibilityProps } from 'react-native';
+import { useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 
-import { createStylesHook, type Tone } from '../../theme';
+import { createStylesHook, MAX_FONT_SCALE, useTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IsInRowGroupContext } from './RowGroup';
@@ -30,6 +30,12 @@ interface RowProps extends AccessibilityProps {
   testID?: string;
 }
 
+const AVERAGE_LETTER_WIDTH_EM = 0.58;
+
+function getLongestWordLength(text: string): number {
+  return Math.max(...text.split(/[\s-]/).map((word) => word.length));
+}
+
 export function Row({
   title,
   caption,
@@ -48,6 +54,9 @@ export function Row({
   ...accessibilityProps
 }: RowProps): ReactElement {
   const styles = useStyles();
+  const { fontSize } = useTheme().typography.rowTitle;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const letterWidth = fontSize * fontScale * AVERAGE_LETTER_WIDTH_EM;
   const isInGroup = useContext(IsInRowGroupContext);
   const hasTile = icon !== undefined || tileText !== undefined;
   const contentStyle = [styles.content, Boolean(accessory) && styles.contentBeforeAccessory];
@@ -55,20 +64,22 @@ export function Row({
   const content = (
     <>
       {hasTile ? <Tile icon={icon} text={tileText} tone={tone} /> : leading}
-      <View style={styles.texts}>
-        <AppText variant="rowTitle">{title}</AppText>
-        {Boolean(caption) && (
-          <AppText variant="caption" color="secondary">
-            {caption}
-          </AppText>
+      <View style={styles.body}>
+        <View style={[styles.texts, { flexBasis: getLongestWordLength(title) * letterWidth }]}>
+          <AppText variant="rowTitle">{title}</AppText>
+          {Boolean(caption) && (
+            <AppText variant="caption" color="secondary">
+              {caption}
+            </AppText>
+          )}
+        </View>
+        {(amount !== undefined || Boolean(badge)) && (
+          <View style={styles.values}>
+            {amount !== undefined && <AppText variant="amount">{amount}</AppText>}
+            {badge}
+          </View>
         )}
       </View>
-      {(amount !== undefined || Boolean(badge)) && (
-        <View style={styles.values}>
-          {amount !== undefined && <AppText variant="amount">{amount}</AppText>}
-          {badge}
-        </View>
-      )}
       {hasChevron && <Icon icon={ChevronRight} color="secondary" />}
     </>
   );
@@ -115,7 +126,16 @@ const useStyles = createStylesHook(({ colors, tints, spacing, radii, sizes }) =>
     padding: spacing.md,
   },
   contentBeforeAccessory: { paddingRight: 0 },
-  texts: { flex: 1 },
-  values: { alignItems: 'flex-end' },
+  // The values wrap below the texts where they would otherwise break a word of the title.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  values: { alignItems: 'flex-end', marginLeft: 'auto' },
   accessory: { paddingHorizontal: spacing.xs },
 }));
