@@ -24,7 +24,8 @@ export function useRegisterList(): UseQueryResult<RegisterDetail[]> {
           signal,
         }),
       ),
-    refetchInterval: POLL_INTERVAL_MS,
+    // Without data, each poll would replace the error state with the skeleton.
+    refetchInterval: ({ state }) => (state.data ? POLL_INTERVAL_MS : false),
     // The dashboard stays mounted behind the other tabs.
     subscribed: useIsFocused(),
   });

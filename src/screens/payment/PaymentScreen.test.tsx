@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import {
   addItem,
@@ -81,6 +82,15 @@ describe('Payment', () => {
     await pressButton('Pay cash');
 
     expect(await screen.findByLabelText('Received €0.00')).toBeOnTheScreen();
+  });
+
+  it('returns to the intact cart on Android’s back button', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderPayment();
+
+    act(() => addListener.mock.calls.forEach(([, handleBackPress]) => handleBackPress()));
+
+    expect(await screen.findByLabelText('1 item, total €4.50')).toBeOnTheScreen();
   });
 
   it('leaves an empty cart for the next start of the app', async () => {

@@ -5,7 +5,7 @@ import type { Formatter } from '../../utils/formatter';
 import { joinCaption } from '../../utils/text';
 import { getLineTitle } from '../register/line.view';
 import type { SaleRecord } from '../sales/sale.model';
-import { getSaleTotals } from '../sales/sale.view';
+import { getReceiptNumber, getSaleTotals } from '../sales/sale.view';
 
 const STYLE_SHEET = `
   @page { margin: 20mm; }
@@ -21,11 +21,6 @@ const STYLE_SHEET = `
   .totals tr:first-child, .voided { font-size: 14pt; font-weight: bold; }
   footer { font-size: 9pt; }
 `;
-
-/** Returns the start of the sale's id, by which a customer's receipt is found in the CSV export. */
-export function getReceiptNumber(sale: SaleRecord): string {
-  return sale.id.slice(0, 8);
-}
 
 export function buildReceiptHtml(
   sale: SaleRecord,

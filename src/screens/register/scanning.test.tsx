@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, AppState, TextInput } from 'react-native';
 
 import {
   addItem,
@@ -46,6 +46,17 @@ describe('laser scanning', () => {
 
     expect(await screen.findByText('Rain jacket')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Remove Rain jacket', { hidden: true })).toBeNull();
+  });
+
+  it('requests the focus again on returning from the background', async () => {
+    await renderRegister(server());
+    fireEvent(screen.getByLabelText('Scanner input'), 'focus');
+    const focusInput = jest.mocked(TextInput.prototype.focus).mockClear();
+    const { calls } = jest.mocked(AppState.addEventListener).mock;
+
+    await act(async () => calls.forEach(([, handleChange]) => handleChange('active')));
+
+    expect(focusInput).toHaveBeenCalledTimes(1);
   });
 
   it('announces an added line', async () => {

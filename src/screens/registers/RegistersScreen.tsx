@@ -7,14 +7,14 @@ import { ListScreen } from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { RegisterCard } from './components/RegisterCard';
-import { describeRevenue } from './register.view';
+import { describeRevenue, getPollTime } from './register.view';
 
 export function RegistersScreen(): ReactElement {
   const { t } = useTranslation('registers');
   const formatter = useFormatter();
   const openTab = useOpenTab();
   const query = useRegisterList();
-  const { data: registers, dataUpdatedAt } = query;
+  const registers = query.data;
 
   return (
     <ListScreen
@@ -23,7 +23,7 @@ export function RegistersScreen(): ReactElement {
       subtitle={registers ? describeRevenue(registers, formatter) : null}
       items={registers}
       query={query}
-      renderItem={(register) => <RegisterCard register={register} fetchedAt={dataUpdatedAt} />}
+      renderItem={(register) => <RegisterCard register={register} polledAt={getPollTime(query)} />}
       emptyState={{
         icon: Smartphone,
         title: t('empty.title'),

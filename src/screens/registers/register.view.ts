@@ -25,6 +25,11 @@ export function describeRevenue(registers: RegisterDetail[], formatter: Formatte
   return joinCaption(i18n.t('counts.sales', { count }), formatter.formatAmount(revenueCents));
 }
 
+/** Includes failed polls, so that a saved list stops calling its registers synced. */
+export function getPollTime(query: { dataUpdatedAt: number; errorUpdatedAt: number }): number {
+  return Math.max(query.dataUpdatedAt, query.errorUpdatedAt);
+}
+
 export function getRegisterStatus(
   register: Pick<
     RegisterDetail,

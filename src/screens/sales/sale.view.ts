@@ -4,6 +4,11 @@ import type { CartLine, LocalSale } from '../../storage/types';
 import type { Formatter } from '../../utils/formatter';
 import type { SaleRecord } from './sale.model';
 
+/** Returns the start of the sale's id, which matches a customer's receipt to its sale. */
+export function getReceiptNumber(sale: SaleRecord): string {
+  return sale.id.slice(0, 8);
+}
+
 /** The total comes first. A replacement has no other entry, since no cash changed hands for it. */
 export function getSaleTotals(sale: LocalSale): { label: string; cents: number }[] {
   const total = { label: i18n.t('register:payment.total'), cents: sale.totalCents };

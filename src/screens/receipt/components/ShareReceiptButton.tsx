@@ -8,7 +8,8 @@ import { useServices } from '../../../context/ServicesContext';
 import { useBazaar } from '../../../hooks/useBazaar';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { SaleRecord } from '../../sales/sale.model';
-import { buildReceiptHtml, getReceiptNumber } from '../receiptHtml';
+import { getReceiptNumber } from '../../sales/sale.view';
+import { buildReceiptHtml } from '../receiptHtml';
 
 /** Renders the PDF on the device, so that it works offline. */
 export function ShareReceiptButton({ sale }: { sale: SaleRecord }): ReactElement {

@@ -15,11 +15,11 @@ import { RegisterRow } from './RegisterRow';
 
 interface RegisterCardProps {
   register: RegisterDetail;
-  fetchedAt: number;
+  polledAt: number;
 }
 
 /** A register with its cash count and its voids. */
-export function RegisterCard({ register, fetchedAt }: RegisterCardProps): ReactElement {
+export function RegisterCard({ register, polledAt }: RegisterCardProps): ReactElement {
   const { t } = useTranslation(['registers', 'register']);
   const styles = useStyles();
   const navigation = useNavigation();
@@ -32,7 +32,7 @@ export function RegisterCard({ register, fetchedAt }: RegisterCardProps): ReactE
     <RowGroup>
       <RegisterRow
         register={register}
-        fetchedAt={fetchedAt}
+        polledAt={polledAt}
         onPress={() => {
           openTab('Sales', { scope: 'allRegisters', registerId: register.id });
         }}
@@ -40,7 +40,7 @@ export function RegisterCard({ register, fetchedAt }: RegisterCardProps): ReactE
       <View style={styles.details}>
         <DetailLine
           label={t('lastHeard')}
-          value={formatRecentTime(register.lastHeartbeatAt, fetchedAt, formatter)}
+          value={formatRecentTime(register.lastHeartbeatAt, polledAt, formatter)}
         />
         {register.saleCount > register.receivedSaleCount && (
           <DetailLine
@@ -76,7 +76,7 @@ export function RegisterCard({ register, fetchedAt }: RegisterCardProps): ReactE
           icon={Ban}
           tone={amountCents > 0 ? 'error' : 'neutral'}
           title={t(amountCents > 0 ? 'voided' : 'raised')}
-          caption={formatRecentTime(voidedAt, fetchedAt, formatter)}
+          caption={formatRecentTime(voidedAt, polledAt, formatter)}
           amount={formatAmount(Math.abs(amountCents))}
           hasChevron
           onPress={() => {

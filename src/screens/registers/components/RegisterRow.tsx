@@ -11,17 +11,16 @@ import { describeRevenue, getRegisterName, getRegisterStatus } from '../register
 
 interface RegisterRowProps {
   register: RegisterDetail;
-  /** When `register` was fetched, in epoch milliseconds. */
-  fetchedAt: number;
+  polledAt: number;
   onPress: () => void;
 }
 
-export function RegisterRow({ register, fetchedAt, onPress }: RegisterRowProps): ReactElement {
+export function RegisterRow({ register, polledAt, onPress }: RegisterRowProps): ReactElement {
   const { t } = useTranslation('registers');
   const formatter = useFormatter();
   const isOwn = useRegister().registerId === register.id;
   const name = getRegisterName(register);
-  const { isUnreachable, ...badgeProps } = getRegisterStatus(register, fetchedAt, formatter);
+  const { isUnreachable, ...badgeProps } = getRegisterStatus(register, polledAt, formatter);
 
   return (
     <Row

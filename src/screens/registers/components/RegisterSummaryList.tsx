@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useRegisterList } from '../../../api/registers';
 import { AppButton, AppText, RowGroup, SectionHeader, SkeletonRows } from '../../../components';
 import { useOpenTab } from '../../../hooks/useOpenTab';
+import { getPollTime } from '../register.view';
 import { RegisterRow } from './RegisterRow';
 
 const MAX_ROW_COUNT = 6;
@@ -14,7 +15,8 @@ export function RegisterSummaryList(): ReactElement | null {
   const { t } = useTranslation('registers');
   const navigation = useNavigation();
   const openTab = useOpenTab();
-  const { data: registers, dataUpdatedAt, errorUpdatedAt } = useRegisterList();
+  const query = useRegisterList();
+  const registers = query.data;
 
   if (registers?.length === 0) {
     return null;
@@ -26,8 +28,7 @@ export function RegisterSummaryList(): ReactElement | null {
 
   function renderRegisters(): ReactElement {
     if (!registers) {
-      // `error` is null again during each poll, which would bring the skeleton back.
-      return errorUpdatedAt > 0 ? (
+      return query.isError ? (
         <AppText color="secondary">{t('unavailable')}</AppText>
       ) : (
         <SkeletonRows rowCount={2} />
@@ -39,7 +40,7 @@ export function RegisterSummaryList(): ReactElement | null {
           <RegisterRow
             key={register.id}
             register={register}
-            fetchedAt={dataUpdatedAt}
+            polledAt={getPollTime(query)}
             onPress={openRegisters}
           />
         ))}

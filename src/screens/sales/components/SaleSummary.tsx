@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Card, DetailLine, Separator } from '../../../components';
 import { useBazaar } from '../../../hooks/useBazaar';
 import type { SaleRecord } from '../sale.model';
+import { getReceiptNumber } from '../sale.view';
 import { RejectionBanner } from './RejectionBanner';
 import { SaleTotals } from './SaleTotals';
 
@@ -60,12 +61,11 @@ export function SaleSummary({ sale }: { sale: SaleRecord }): ReactElement {
       )}
       <Card>
         <SaleTotals sale={sale} />
-        {Boolean(sale.cashierName) && (
-          <>
-            <Separator />
-            <DetailLine label={t('detail.cashier')} value={sale.cashierName ?? ''} />
-          </>
-        )}
+        <Separator />
+        <DetailLine label={t('detail.receiptNumber')} value={getReceiptNumber(sale)} />
+        {sale.cashierName ? (
+          <DetailLine label={t('detail.cashier')} value={sale.cashierName} />
+        ) : null}
       </Card>
     </>
   );

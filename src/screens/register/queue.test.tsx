@@ -1,0 +1,81 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { DEFAULT_PASSWORD } from '../../../dev/memory-server/inserts';
+import {
+  renderRegister,
+  scanText,
+  seedCatalog,
+  sellItem,
+  setOffline,
+} from '../../../dev/testing/checkout';
+import {
+  fillField,
+  openDestination,
+  pressButton,
+  restartApp,
+  setUpMemoryServer,
+} from '../../../dev/testing/renderApp';
+
+const server = setUpMemoryServer();
+
+describe('the sale queue on screen', () => {
+  it('sells after a cold start without a network', async () => {
+    const { bazaar, jacket } = seedCatalog(server());
+    const services = await renderRegister(server(), bazaar);
+    await setOffline(services, true);
+    await restartApp(services);
+    await openDestination('Register');
+
+    await sellItem(jacket);
+
+    expect(await screen.findByText('1 unsynced')).toBeOnTheScreen();
+  });
+
+  it('keeps a cart of 120 lines and two pending sales through a 401 and a restart', async () => {
+    const { bazaar, jacket, boots } = seedCatalog(server());
+    const items = Array.from({ length: 120 }, () => server().seedItem(bazaar.id));
+    const services = await renderRegister(server(), bazaar);
+    await setOffline(services, true);
+    await sellItem(jacket);
+    await sellItem(boots);
+    items.forEach(({ code }) => scanText(code));
+    await screen.findByText('120 items');
+
+    server().records.usersByToken.clear();
+    await setOffline(services, false);
+    await screen.findByLabelText('E-mail');
+    await restartApp(services);
+    await fillField('E-mail', server().seedUser().user.email);
+    await fillField('Password', DEFAULT_PASSWORD);
+    await pressButton('Sign in');
+    await pressButton(/Spring Kids Sale/);
+    await openDestination('Register');
+
+    expect(await screen.findByText('120 items')).toBeOnTheScreen();
+    const expected = [{ totalCents: 450 }, { totalCents: 300 }];
+    await waitFor(() => expect(server().records.sales).toMatchObject(expected));
+  });
+
+  it('leads from the banner to a refused sale, which syncs on another attempt', async () => {
+    const { bazaar, jacket } = seedCatalog(server());
+    await renderRegister(server(), bazaar);
+    server().refuseCalls('POST /sales', 422, 'validation_failed');
+    await sellItem(jacket);
+    await pressButton(/The server refused 1 sale/);
+    server().clearFaults();
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Synced')).toBeOnTheScreen();
+  });
+
+  it('says why uploads are paused', async () => {
+    const { bazaar, jacket } = seedCatalog(server());
+    await renderRegister(server(), bazaar);
+    server().refuseCalls('POST /sales', 422, 'bazaar_not_open');
+
+    await sellItem(jacket);
+
+    expect(await screen.findByText('Syncs once an organizer opens the sale.')).toBeOnTheScreen();
+  });
+});
