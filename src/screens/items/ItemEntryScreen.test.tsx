@@ -1,5 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { setOffline } from '../../../dev/testing/checkout';
+import { createDeferred } from '../../../dev/testing/deferred';
 import { renderVendorDetail, seedIntake } from '../../../dev/testing/intake';
 import {
   fillField,
@@ -51,13 +53,13 @@ describe('Batch entry', () => {
   });
 
   it('takes the next item while the previous one is being saved, and keeps their order', async () => {
-    let releaseCalls;
-    getServer().delayCalls(BATCH_ROUTE, new Promise((resolve) => (releaseCalls = resolve)));
+    const response = createDeferred();
+    getServer().delayCalls(BATCH_ROUTE, response.promise);
     await renderItemEntry();
 
     await enterItem('Hat');
     await enterItem('Scarf');
-    releaseCalls();
+    response.resolve();
 
     await screen.findByText('0042004');
     expect(getSavedDescriptions()).toEqual(['Hat', 'Scarf']);
@@ -65,11 +67,11 @@ describe('Batch entry', () => {
 
   it('saves the items entered offline when the connection returns', async () => {
     const services = await renderItemEntry();
-    act(() => services.network.setOffline(true));
+    await setOffline(services, true);
     await enterItem('Hat');
     await screen.findByText('1 item is not saved yet');
 
-    act(() => services.network.setOffline(false));
+    await setOffline(services, false);
 
     expect(await screen.findByText('0042003')).toBeVisible();
   });

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { scanText } from '../../../dev/testing/checkout';
 import { renderDestination, seedIntake } from '../../../dev/testing/intake';
 import { pressButton, setUpMemoryServer } from '../../../dev/testing/renderApp';
 
@@ -18,10 +19,6 @@ async function renderPickup() {
   await screen.findByText('0 of 2 checked');
 }
 
-function scanCode(text: string) {
-  fireEvent(screen.getByLabelText('Scanner input'), 'submitEditing', { nativeEvent: { text } });
-}
-
 async function waitForStatuses(expected) {
   await waitFor(() => {
     const actual = getServer().records.items.map(({ pickupStatus }) => pickupStatus);
@@ -33,7 +30,7 @@ describe('Pickup', () => {
   it('records a scanned item as returned', async () => {
     await renderPickup();
 
-    scanCode('0042001');
+    scanText('0042001');
 
     await waitForStatuses(['returned', undefined]);
   });
@@ -41,7 +38,7 @@ describe('Pickup', () => {
   it('warns about the item of another vendor, and records nothing', async () => {
     await renderPickup();
 
-    scanCode('0007001');
+    scanText('0007001');
 
     expect(await screen.findByText(/This belongs to vendor 7/)).toBeVisible();
     expect(getServer().getRequests(PICKUP_ROUTE)).toEqual([]);

@@ -17,8 +17,7 @@ export function VendorFormScreen({
   const vendorId = route.params?.vendorId;
   const query = useVendor(vendorId);
 
-  function openCreatedVendor({ id, name, number }: Vendor): void {
-    showToast({ tone: 'success', message: t('form.created', { name, number }) });
+  function openCreatedVendor({ id }: Vendor): void {
     navigation.replace('VendorDetail', { vendorId: id });
   }
 
