@@ -5,6 +5,7 @@ import { getErrorKind } from '../../api/apiError';
 import type { ItemCounts, LabelLayout, LabelPreview } from '../../api/generated';
 import { useItemCounts } from '../../api/items';
 import { useLabelLayouts, useLabelPreview } from '../../api/labels';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import type { LabelRouteName, LabelSelection } from '../../types/catalogRoutes';
 import type { StackScreenProps } from '../../types/navigation';
 import { buildItemSelection, findLayout, resolveScope, type LabelScope } from './label.model';
@@ -37,13 +38,14 @@ interface LabelJobQuery {
 export function useLabelJob(routeName: LabelRouteName, selection: LabelSelection): LabelJobQuery {
   const navigation = useNavigation<StackScreenProps<'LabelPrint'>['navigation']>();
   const { layoutId, updatePreferences } = useLabelPreferences();
+  const isOnline = useIsOnline();
   const [selectedScope, setSelectedScope] = useState<'new' | 'all'>();
   const [startIndex, setStartIndex] = useState(0);
   const [pinnedItemIds, setPinnedItemIds] = useState<string[]>();
 
   const countsQuery = useItemCounts(selection.vendorId);
   const layoutsQuery = useLabelLayouts();
-  const counts = countsQuery.data;
+  const { data: counts, refetch: refetchCounts } = countsQuery;
   const layouts = layoutsQuery.data ?? [];
   const layout = findLayout(layouts, layoutId);
   const scope = counts && resolveScope(selection, selectedScope, counts);
@@ -59,6 +61,13 @@ export function useLabelJob(routeName: LabelRouteName, selection: LabelSelection
       navigation.setParams({ itemIds: undefined });
     }
   }, [hasDeletedItem, navigation]);
+
+  // The connectivity status can be wrong, so a request decides whether the screen is usable.
+  useEffect(() => {
+    if (!isOnline) {
+      void refetchCounts();
+    }
+  }, [isOnline, refetchCounts]);
 
   function refetch(): Promise<unknown> {
     const queries = [countsQuery, layoutsQuery, previewQuery].filter(({ isEnabled }) => isEnabled);

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OnlineNeededState, QueryContent, SectionHeader, type TabScreen } from '../../../components';
+import { QueryContent, SectionHeader, type TabScreen } from '../../../components';
 import { useBazaar } from '../../../hooks/useBazaar';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { LabelRouteName, LabelSelection } from '../../../types/catalogRoutes';
 import { useVendorFilter } from '../../vendors/useVendorFilter';
 import { useLabelJob } from '../useLabelJob';
@@ -31,19 +30,11 @@ export function LabelsContent({
   const bazaar = useBazaar();
   const vendor = useVendorFilter(selection.vendorId);
   const query = useLabelJob(routeName, selection);
-  const isOnline = useIsOnline();
-  const headerProps = { title: t('common:destinations.Labels'), subtitle: bazaar.name };
 
-  if (!isOnline) {
-    return (
-      <Screen {...headerProps}>
-        <OnlineNeededState onRetry={query.refetch} />
-      </Screen>
-    );
-  }
   return (
     <Screen
-      {...headerProps}
+      title={t('common:destinations.Labels')}
+      subtitle={bazaar.name}
       onRefresh={query.refetch}
       footer={query.data && <LabelOutputButtons job={query.data} vendorNumber={vendor?.number} />}
     >
