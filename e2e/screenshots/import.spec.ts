@@ -27,7 +27,10 @@ test('import', async ({ createBazaar, openDevice, createSteps, t }) => {
   await pressButton(t('import:items.title'));
   await captureState('source', t('import:source.template'));
   await previewRows('Vendor;Description\n42;Hat');
-  await captureState('source-error', t('import:fileErrors.file_column_missing', { columns: t('import:columns.priceCents') }));
+  await captureState(
+    'source-error',
+    t('import:fileErrors.file_column_missing', { columns: t('import:columns.priceCents') }),
+  );
   await previewRows(INVALID_ROWS);
   await captureState('preview-errors', t('import:preview.errorMessage'));
   await goBack();

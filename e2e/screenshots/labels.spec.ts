@@ -3,7 +3,12 @@ import { test } from '../support/intakeFixtures';
 test('labels', async ({ createSample, openDevice, createSteps, t }) => {
   const { bazaar, vendors, items } = await createSample();
   const [vendor] = vendors;
-  await bazaar.addItems(vendor, items.slice(0, 9).map(({ description, size, priceCents }) => ({ description, size, priceCents })));
+  await bazaar.addItems(
+    vendor,
+    items
+      .slice(0, 9)
+      .map(({ description, size, priceCents }) => ({ description, size, priceCents })),
+  );
   const device = await openDevice({ bazaar });
   const { pressButton, pressRadio, captureState } = createSteps(device);
 

@@ -1,7 +1,11 @@
 import { test } from '../support/intakeFixtures';
 
 test('vendor links', async ({ createSample, openDevice, createSteps, t }) => {
-  const { bazaar, vendors } = await createSample({ status: 'setup', useVendorPortal: true, maxVendorCount: 100 });
+  const { bazaar, vendors } = await createSample({
+    status: 'setup',
+    useVendorPortal: true,
+    maxVendorCount: 100,
+  });
   const device = await openDevice({ bazaar });
   const { pressButton, captureState, goBack } = createSteps(device);
 

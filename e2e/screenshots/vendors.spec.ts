@@ -44,7 +44,9 @@ test('full list', async ({ createSample, openDevice, createSteps, t }) => {
   await device.openDestination('Vendors');
   await captureState('list', vendors[0].name);
   await pressButton(vendors[0].name);
-  await captureState('detail', t('vendors:fields.phone'));
+  await captureState('detail', t('vendors:detail.contact'));
+  await pressButton(t('vendors:detail.contact'));
+  await captureState('detail-contact', t('vendors:fields.phone'));
   await goBack();
   await device.page.getByRole('searchbox').fill('9999');
   await pressButton(t('vendors:unnamed'));

@@ -1,11 +1,11 @@
 import { getErrorCode, getFieldErrors } from '../../api/apiError';
 import type { Bazaar, ImportErrorCode, ImportRow } from '../../api/generated';
+import { formatSize } from '../../components/scanning/itemText';
 import { i18n } from '../../i18n';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { getPriceLimits } from '../../utils/amount';
 import type { Formatter } from '../../utils/formatter';
 import { joinCaption } from '../../utils/text';
-import { formatSize } from '../items/item.view';
 import { formatIban } from '../vendors/vendor.view';
 
 /** Returns the message for a file that is refused as a whole, with the columns that caused it. */

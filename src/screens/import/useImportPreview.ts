@@ -20,6 +20,7 @@ export interface ImportPreviewControl {
   preview: ImportPreview | undefined;
   isLoading: boolean;
   errorMessage: string | undefined;
+  clearError: () => void;
   previewFile: () => void;
   previewText: (text: string) => void;
   reloadPreview: (preview: ImportPreview, skipDuplicates: boolean) => void;
@@ -33,12 +34,16 @@ export function useImportPreview(target: ImportTarget): ImportPreviewControl {
   const [preview, setPreview] = useState<ImportPreview>();
   const [errorMessage, setErrorMessage] = useState<string>();
 
+  function clearError(): void {
+    setErrorMessage(undefined);
+  }
+
   function showFileError(error: unknown): void {
     setErrorMessage(getFileErrorMessage(error));
   }
 
   function loadPreview(sourceName: string, request: ImportRequest): void {
-    setErrorMessage(undefined);
+    clearError();
     dryRun.mutate(request, {
       onSuccess: (result) => {
         setPreview({ sourceName, request, result });
@@ -64,6 +69,7 @@ export function useImportPreview(target: ImportTarget): ImportPreviewControl {
     preview,
     isLoading: dryRun.isPending,
     errorMessage,
+    clearError,
     previewFile: (): void => {
       pickFile().catch(showFileError);
     },

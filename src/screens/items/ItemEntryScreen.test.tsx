@@ -48,7 +48,7 @@ describe('Batch entry', () => {
 
     await enterItem('Bodysuit', '2');
 
-    expect(await screen.findByText('0042004')).toBeVisible();
+    expect(await screen.findByRole('button', { name: /0042004/ })).toBeVisible();
     expect(screen.getByText('0042003')).toBeVisible();
   });
 
@@ -61,7 +61,7 @@ describe('Batch entry', () => {
     await enterItem('Scarf');
     response.resolve();
 
-    await screen.findByText('0042004');
+    await screen.findByRole('button', { name: /0042004/ });
     expect(getSavedDescriptions()).toEqual(['Hat', 'Scarf']);
   });
 
@@ -73,7 +73,7 @@ describe('Batch entry', () => {
 
     await setOffline(services, false);
 
-    expect(await screen.findByText('0042003')).toBeVisible();
+    expect(await screen.findByRole('button', { name: /0042003/ })).toBeVisible();
   });
 
   it('keeps an unsaved item across a restart', async () => {
@@ -87,7 +87,7 @@ describe('Batch entry', () => {
     await openDestination('Items');
     await pressButton(/1 item is not saved yet/);
 
-    expect(await screen.findByText('0042003')).toBeVisible();
+    expect(await screen.findByRole('button', { name: /0042003/ })).toBeVisible();
   });
 
   it('saves an item once when the first response is lost', async () => {
@@ -109,6 +109,22 @@ describe('Batch entry', () => {
 
     expect(await screen.findByDisplayValue('Hat')).toBeVisible();
     expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('3');
+  });
+
+  it('does not move an unsaved entry into the form of another vendor', async () => {
+    getServer().refuseCalls(BATCH_ROUTE, 409, 'item_limit_reached');
+    const services = await renderItemEntry();
+    await enterItem('Hat');
+    await screen.findByText('Refused');
+    getServer().seedVendor(getServer().records.bazaars[0].id, { name: 'Jonas Weber' });
+
+    await restartApp(services);
+    await openDestination('Items');
+    await pressButton('Add items');
+    await pressButton(/Jonas Weber/);
+
+    await screen.findByText('Refused');
+    expect(screen.queryByRole('button', { name: /Refused/ })).toBeNull();
   });
 
   it('limits the quantity to what maxItemsPerVendor leaves', async () => {

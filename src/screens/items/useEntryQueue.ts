@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { isTransientError } from '../../api/apiError';
 import { useCreateItems } from '../../api/items';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { buildBatch, type ItemEntry } from './itemEntry.model';
 import { useStoredEntries, type StoredEntries } from './useStoredEntries';
@@ -13,6 +12,8 @@ export interface EntryQueue extends StoredEntries {
   /** A transient error has stopped the upload. */
   isPaused: boolean;
   resumeUpload: () => void;
+  /** The highest code of the last upload, once that has succeeded. */
+  lastCode: string | undefined;
 }
 
 /** Uploads the stored entries one at a time, so that item numbers follow the order of input. */
@@ -24,8 +25,7 @@ export function useEntryQueue(): EntryQueue {
   const [isPaused, setIsPaused] = useState(false);
   const [wasOnline, setWasOnline] = useState(isOnline);
   const nextEntry = isPaused ? undefined : entries.find(({ id }) => !(id in refusals));
-  const lastItem = createItems.data?.at(-1);
-  useAnnouncement(lastItem && `${lastItem.description}: ${lastItem.code}`);
+  const lastCode = createItems.data?.at(-1)?.code;
 
   if (isOnline !== wasOnline) {
     setWasOnline(isOnline);
@@ -66,5 +66,13 @@ export function useEntryQueue(): EntryQueue {
     }
   }
 
-  return { entries, addEntry: enqueueEntry, removeEntry, refusals, isPaused, resumeUpload };
+  return {
+    entries,
+    addEntry: enqueueEntry,
+    removeEntry,
+    refusals,
+    isPaused,
+    resumeUpload,
+    lastCode,
+  };
 }

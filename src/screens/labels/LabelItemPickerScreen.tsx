@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppButton, ListScreen, OptionRow, SearchField, StatusBadge } from '../../components';
+import { getItemCaption } from '../../components/scanning/itemText';
 import { useCatalogItems } from '../../hooks/useCatalog';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import type { StackScreenProps } from '../../types/navigation';
 import { isItemForSale } from '../items/item.model';
-import { formatItemCaption } from '../items/item.view';
 
 /** Passes the ticked items to the `destination` route. */
 export function LabelItemPickerScreen({
@@ -63,7 +63,7 @@ export function LabelItemPickerScreen({
         <OptionRow
           role="checkbox"
           title={item.description}
-          caption={formatItemCaption(item)}
+          caption={getItemCaption(item)}
           amount={formatAmount(item.priceCents)}
           badge={<StatusBadge status={item.status} />}
           isSelected={itemIds.includes(item.id)}

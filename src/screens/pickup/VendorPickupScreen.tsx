@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Badge, FieldFrame, ListScreen, OptionRow, SegmentedChoice } from '../../components';
 import { PendingScreen } from '../../components/layout/PendingScreen';
 import { CodeInput } from '../../components/scanning/CodeInput';
+import { getItemCaption } from '../../components/scanning/itemText';
 import { useCatalogVendor } from '../../hooks/useCatalog';
 import type { VendorSummary } from '../../types/catalog';
 import type { StackScreenProps } from '../../types/navigation';
-import { formatItemCaption } from '../items/item.view';
 import { formatVendorCaption } from '../vendors/vendor.view';
 import { PickupFooter } from './components/PickupFooter';
 import { ScanResultBanner } from './components/ScanResultBanner';
@@ -62,7 +62,7 @@ function VendorPickup({ vendor }: { vendor: VendorSummary }): ReactElement {
         <OptionRow
           role="checkbox"
           title={item.description}
-          caption={formatItemCaption(item)}
+          caption={getItemCaption(item)}
           badge={
             item.pickupStatus && (
               <Badge

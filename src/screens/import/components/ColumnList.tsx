@@ -21,7 +21,9 @@ export function ColumnList({ target }: { target: ImportTarget }): ReactElement {
     <View style={styles.groups}>
       {(['required', 'optional'] as const).map((group) => (
         <View key={group} accessible style={styles.group}>
-          <AppText variant="label">{t(`source.${group}`)}</AppText>
+          <AppText variant="label" style={styles.title}>
+            {t(`source.${group}`)}
+          </AppText>
           {columns[group].map((column) => (
             <Badge
               key={column}
@@ -36,6 +38,7 @@ export function ColumnList({ target }: { target: ImportTarget }): ReactElement {
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
+  title: { width: '100%' },
   groups: { gap: spacing.md },
-  group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 }));

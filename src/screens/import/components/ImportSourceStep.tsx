@@ -4,6 +4,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { useShareExport } from '../../../api/fileSharing';
 import {
@@ -30,7 +31,7 @@ interface ImportSourceStepProps {
 
 export function ImportSourceStep({
   target,
-  previewControl: { isLoading, errorMessage, previewFile, previewText },
+  previewControl: { isLoading, errorMessage, clearError, previewFile, previewText },
   pastedText,
   onChangePastedText,
   ...headerProps
@@ -41,25 +42,20 @@ export function ImportSourceStep({
   const hasPastedText = pastedText.trim() !== '';
   useDiscardPrompt(hasPastedText);
 
+  const fileAction = { label: t('source.chooseFile'), icon: FileUp, onPress: previewFile };
+  const pasteAction = {
+    label: t('source.previewRows'),
+    onPress: (): void => {
+      Keyboard.dismiss();
+      previewText(pastedText);
+    },
+  };
   const footer = (
     <>
-      {errorMessage !== undefined && <Banner tone="error" title={errorMessage} />}
-      <AppButton
-        label={t('source.chooseFile')}
-        icon={FileUp}
-        variant={hasPastedText ? 'text' : 'primary'}
-        isLoading={isLoading && !hasPastedText}
-        onPress={previewFile}
-      />
-      {hasPastedText && (
-        <AppButton
-          label={t('source.previewRows')}
-          isLoading={isLoading}
-          onPress={() => {
-            previewText(pastedText);
-          }}
-        />
+      {errorMessage !== undefined && (
+        <Banner tone="error" title={errorMessage} onDismiss={clearError} />
       )}
+      <AppButton isLoading={isLoading} {...(hasPastedText ? pasteAction : fileAction)} />
     </>
   );
 
@@ -68,6 +64,7 @@ export function ImportSourceStep({
       <FormSection icon={FileSpreadsheet} title={t('source.fileTitle')}>
         <AppText color="secondary">{t('source.fileMessage')}</AppText>
         <ColumnList target={target} />
+        {hasPastedText && <AppButton variant="secondary" {...fileAction} />}
         <AppButton
           label={t('source.template')}
           icon={Download}

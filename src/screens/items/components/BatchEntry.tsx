@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
@@ -24,6 +23,7 @@ import {
 import { useEntryQueue } from '../useEntryQueue';
 import { useItemSheet } from '../useItemSheet';
 import { EntryFields } from './EntryFields';
+import { EntryFooter } from './EntryFooter';
 import { EntryRow } from './EntryRow';
 import { ItemRow } from './ItemRow';
 
@@ -59,6 +59,10 @@ export function BatchEntry({ vendor }: { vendor: VendorSummary }): ReactElement 
     // `reset` drops the input references until the next render, so the focus moves first.
     form.setFocus('description');
     form.reset();
+  }
+
+  function canEditEntry({ vendorId, itemIds }: ItemEntry): boolean {
+    return !isDirty && vendorId === vendor.id && remainingCount + itemIds.length > 0;
   }
 
   function editEntry(entry: ItemEntry): void {
@@ -99,17 +103,18 @@ export function BatchEntry({ vendor }: { vendor: VendorSummary }): ReactElement 
       query={query}
       renderItem={(row) =>
         'itemIds' in row ? (
-          <EntryRow entry={row} queue={queue} onEdit={isDirty ? undefined : editEntry} />
+          <EntryRow
+            entry={row}
+            queue={queue}
+            hasVendorTile={row.vendorId !== vendor.id}
+            onEdit={canEditEntry(row) ? editEntry : undefined}
+          />
         ) : (
           <ItemRow item={row} onPress={openItemSheet} />
         )
       }
       emptyState={{ icon: Tag, title: t('entry.emptyTitle'), message: t('entry.emptyMessage') }}
-      footer={
-        remainingCount > 0 && (
-          <AppButton label={t('entry.submit')} icon={Plus} onPress={form.submitForm} />
-        )
-      }
+      footer={remainingCount > 0 && <EntryFooter queue={queue} onSubmit={form.submitForm} />}
     >
       {itemSheet}
     </ListScreen>

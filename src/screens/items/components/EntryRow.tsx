@@ -3,29 +3,30 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, IconButton, Row } from '../../../components';
+import { formatSize } from '../../../components/scanning/itemText';
 import { useToast } from '../../../context/ToastContext';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { getErrorMessage } from '../../../i18n/errorMessage';
-import { formatSize } from '../item.view';
 import type { ItemEntry } from '../itemEntry.model';
 import type { EntryQueue } from '../useEntryQueue';
 
 interface EntryRowProps {
   entry: ItemEntry;
   queue: EntryQueue;
+  hasVendorTile: boolean;
   /** Moves the entry back into the form. */
   onEdit?: (entry: ItemEntry) => void;
 }
 
 /** An entry that the server has not saved yet. */
-export function EntryRow({ entry, queue, onEdit }: EntryRowProps): ReactElement {
+export function EntryRow({ entry, queue, hasVendorTile, onEdit }: EntryRowProps): ReactElement {
   const { t } = useTranslation(['items', 'common']);
   const { formatAmount } = useFormatter();
   const { showToast } = useToast();
   const { description, itemIds } = entry;
   const refusal = queue.refusals[entry.id];
   const rowProps = {
-    tileText: entry.vendorNumber,
+    tileText: hasVendorTile ? entry.vendorNumber : undefined,
     title: itemIds.length === 1 ? description : `${String(itemIds.length)} × ${description}`,
     caption: refusal === undefined ? formatSize(entry.size) : getErrorMessage(refusal),
     amount: formatAmount(entry.priceCents),
@@ -50,7 +51,13 @@ export function EntryRow({ entry, queue, onEdit }: EntryRowProps): ReactElement 
   return (
     <Row
       {...rowProps}
-      badge={<Badge label={t('entry.notSaved')} tone={refusal ? 'error' : 'warning'} />}
+      badge={
+        refusal === undefined ? (
+          <Badge label={t('entry.waiting')} tone="warning" />
+        ) : (
+          <Badge label={t('entry.refused')} tone="error" />
+        )
+      }
       onPress={onEdit?.bind(null, entry)}
       accessory={
         <IconButton

@@ -1,22 +1,23 @@
 import type { ReactElement } from 'react';
 
 import { Row, StatusBadge } from '../../../components';
+import { getItemCaption } from '../../../components/scanning/itemText';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { ItemSummary } from '../../../types/catalog';
-import { formatItemCaption } from '../item.view';
 
 interface ItemRowProps {
   item: ItemSummary;
+  hasVendorTile?: boolean;
   onPress: (itemId: string) => void;
 }
 
-export function ItemRow({ item, onPress }: ItemRowProps): ReactElement {
+export function ItemRow({ item, hasVendorTile = false, onPress }: ItemRowProps): ReactElement {
   const { formatAmount } = useFormatter();
   return (
     <Row
-      tileText={item.vendorNumber}
+      tileText={hasVendorTile ? item.vendorNumber : undefined}
       title={item.description}
-      caption={formatItemCaption(item)}
+      caption={getItemCaption(item)}
       amount={formatAmount(item.priceCents)}
       badge={<StatusBadge status={item.status} />}
       onPress={() => {

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Row, RowGroup, Sheet, StatusBadge } from '../../../components';
+import { getItemCaption } from '../../../components/scanning/itemText';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { createStylesHook } from '../../../theme';
 import type { ItemSummary } from '../../../types/catalog';
 import { joinCaption } from '../../../utils/text';
 import { formatVendorCaption } from '../../vendors/vendor.view';
-import { formatItemCaption } from '../item.view';
 import { useItemActions } from '../useItemActions';
 
 interface ItemSheetProps {
@@ -23,7 +23,7 @@ export function ItemSheet({ item, onClose }: ItemSheetProps): ReactElement {
   const actions = useItemActions(item);
 
   return (
-    <Sheet isOpen onClose={onClose} title={item.description} subtitle={formatItemCaption(item)}>
+    <Sheet isOpen onClose={onClose} title={item.description} subtitle={getItemCaption(item)}>
       <View>
         <View style={styles.priceLine}>
           <AppText variant="figure">{formatAmount(item.priceCents)}</AppText>

@@ -1,7 +1,8 @@
+import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, DetailLine } from '../../../components';
+import { CollapsibleSection, DetailLine } from '../../../components';
 import { useBazaar } from '../../../hooks/useBazaar';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { VendorDetails } from '../../../types/catalog';
@@ -29,15 +30,16 @@ export function VendorContactCard({ vendor }: { vendor: VendorDetails }): ReactE
       value: feeStatus === 'due' ? '' : t(`feeStatus.${feeStatus}`),
     },
   ].filter(({ value }) => value !== '');
+  const summary = lines.at(0)?.value;
 
-  if (lines.length === 0) {
+  if (summary === undefined) {
     return null;
   }
   return (
-    <Card>
+    <CollapsibleSection icon={User} title={t('detail.contact')} summary={summary}>
       {lines.map((line) => (
         <DetailLine key={line.label} {...line} />
       ))}
-    </Card>
+    </CollapsibleSection>
   );
 }
