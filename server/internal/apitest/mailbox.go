@@ -23,11 +23,19 @@ type Mail struct {
 	Body    string
 }
 
-var codePattern = regexp.MustCompile(`(?m)^\w{4}-\w{4}-\w{4}$`)
+var (
+	codePattern = regexp.MustCompile(`(?m)^\w{4}-\w{4}-\w{4}$`)
+	linkPattern = regexp.MustCompile(`http://\S+`)
+)
 
 // FindCode returns the invitation or reset code in the body, or "".
 func (m Mail) FindCode() string {
 	return codePattern.FindString(m.Body)
+}
+
+// FindLink returns the first URL in the body, or "".
+func (m Mail) FindLink() string {
+	return linkPattern.FindString(m.Body)
 }
 
 // Mailbox is an SMTP server that keeps what it receives.

@@ -9,13 +9,14 @@ import (
 	"tagtill/server/internal/bazaarcopy"
 	"tagtill/server/internal/catalog"
 	"tagtill/server/internal/httpapi"
-	"tagtill/server/internal/joinpage"
 	"tagtill/server/internal/label"
+	"tagtill/server/internal/portal"
 	"tagtill/server/internal/report"
 	"tagtill/server/internal/sale"
 	"tagtill/server/internal/settlement"
 	"tagtill/server/internal/support"
 	"tagtill/server/internal/team"
+	"tagtill/server/internal/vendorportal"
 )
 
 func (a *App) newServices() httpapi.Services {
@@ -31,6 +32,7 @@ func (a *App) newServices() httpapi.Services {
 	services.Settlements = settlement.NewService(a.DB)
 	services.Support = support.NewService(a.DB, a.outbox, a.config.SupportEmail)
 	services.Team = team.NewService(a.DB, a.outbox, a.config.PublicURL)
+	services.VendorPortal = vendorportal.NewService(a.DB, a.outbox, a.config.PublicURL)
 	return services
 }
 
@@ -45,6 +47,12 @@ func (a *App) newHandler() (http.Handler, error) {
 	if err != nil {
 		return nil, err
 	}
-	router.Get(team.JoinPagePath, joinpage.ServePage)
-	return router, nil
+	return router, portal.AddRoutes(router, portal.Dependencies{
+		VendorPortal: a.Services.VendorPortal,
+		Catalog:      a.Services.Catalog,
+		Labels:       a.Services.Labels,
+		Settlements:  a.Services.Settlements,
+		PublicURL:    a.config.PublicURL,
+		Logger:       a.logger,
+	})
 }

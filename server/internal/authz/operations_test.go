@@ -159,6 +159,11 @@ var operationCases = []operationCase{
 	{"getExport", organizers, useID("settlements")},
 	{"getExport", organizers, useID("revenue-by-cashier")},
 
+	{"createPortalLink", editors, (*scenario).useVendor},
+	{"revokePortalLink", editors, (*scenario).useVendor},
+	{"getSignUpLink", editors, nil},
+	{"createVendorMailing", organizers, useNewRecord(apitest.JSON{"kind": "links"})},
+
 	{"listSupportMessages", users, nil},
 	{"createSupportMessage", users, useBody(supportMessage)},
 	{"deleteSupportMessage", users, (*scenario).useSupportMessage},

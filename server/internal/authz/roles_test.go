@@ -21,8 +21,7 @@ var refusalsByCaller = map[caller]int{
 func TestOperationCasesCoverTheContract(t *testing.T) {
 	expected := slices.Sorted(maps.Keys(loadRoutesByOperationID(t)))
 
-	// The portal operations have no handlers yet.
-	actual := []string{"streamEvents", "createPortalLink", "revokePortalLink", "getSignUpLink", "createVendorMailing"}
+	actual := []string{"streamEvents"}
 	for _, testCase := range operationCases {
 		actual = append(actual, testCase.operationID)
 	}

@@ -20,6 +20,7 @@ import (
 	"tagtill/server/internal/settlement"
 	"tagtill/server/internal/support"
 	"tagtill/server/internal/team"
+	"tagtill/server/internal/vendorportal"
 )
 
 // Services holds the use cases that the handlers call.
@@ -35,11 +36,10 @@ type Services struct {
 	Settlements  *settlement.Service
 	Support      *support.Service
 	Team         *team.Service
+	VendorPortal *vendorportal.Service
 }
 
 type handler struct {
-	// The nil interface stands in for the operations that have no handler yet.
-	api.StrictServerInterface
 	Services
 	db     *database.DB
 	broker *events.Broker

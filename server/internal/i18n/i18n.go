@@ -67,6 +67,12 @@ func (t Translator) Language() string {
 	return t.language.String()
 }
 
+// HasMessage reports whether messageID exists.
+func (t Translator) HasMessage(messageID string) bool {
+	_, err := t.localizer.Localize(&goi18n.LocalizeConfig{MessageID: messageID})
+	return err == nil
+}
+
 // Translate renders a message. It panics on an unknown messageID, which is a programming error.
 func (t Translator) Translate(messageID string, values Values) string {
 	return t.localizer.MustLocalize(&goi18n.LocalizeConfig{MessageID: messageID, TemplateData: values})

@@ -122,5 +122,6 @@ func (r Runner) deleteExpiredRows(ctx context.Context) error {
 		r.DB.DeleteExpiredSessions(ctx),
 		r.DB.DeleteExpiredPasswordResets(ctx),
 		r.DB.DeleteExpiredRateLimitCounters(ctx),
+		r.DB.DeleteExpiredVendorSignUps(ctx),
 	)
 }

@@ -3,7 +3,6 @@ package team_test
 import (
 	"fmt"
 	"net/http"
-	"regexp"
 	"strings"
 	"testing"
 
@@ -37,7 +36,7 @@ func TestMailedCodeMakesTheUserAMemberWithTheInvitedRole(t *testing.T) {
 func TestMailedLinkLeadsToTheApp(t *testing.T) {
 	server, organizer, bazaarID := setUpBazaar(t)
 	invitation := organizer.InviteMember(bazaarID, invitedEmail, api.RoleCashier)
-	link := regexp.MustCompile(`http://\S+`).FindString(server.WaitForMail(invitedEmail).Body)
+	link := server.WaitForMail(invitedEmail).FindLink()
 
 	page := server.NewClient("").Get(strings.TrimPrefix(link, server.URL)).RequireStatus(http.StatusOK)
 

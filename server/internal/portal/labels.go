@@ -1,0 +1,123 @@
+package portal
+
+import (
+	"cmp"
+	"slices"
+	"strconv"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"tagtill/server/internal/apperror"
+	"tagtill/server/internal/catalog"
+	"tagtill/server/internal/database/dbgen"
+	"tagtill/server/internal/label"
+)
+
+type labelsView struct {
+	*Page
+	// Items holds the items that can get a label, in code order.
+	Items   []catalog.Item
+	Layouts []label.Layout
+}
+
+func (h *handler) showLabels(r *request) error {
+	if !r.session.Bazaar.UseLabels {
+		return errPageNotFound
+	}
+	items, err := h.listItems(r)
+	if err != nil {
+		return err
+	}
+	items = slices.DeleteFunc(items, func(item catalog.Item) bool {
+		return item.Status != dbgen.ItemStatusRegistered && item.Status != dbgen.ItemStatusLabeled
+	})
+	slices.SortFunc(items, func(a, b catalog.Item) int { return a.ItemNo - b.ItemNo })
+	if len(r.page.Values) == 0 {
+		r.page.setLabelDefaults(items)
+	}
+	return r.renderPage("labels", labelsView{Page: r.page, Items: items, Layouts: label.ListLayouts()})
+}
+
+// setLabelDefaults selects the items without a label by id, not by status, so that submitting the
+// form again gives the same file.
+func (p *Page) setLabelDefaults(items []catalog.Item) {
+	for _, item := range items {
+		if item.Status == dbgen.ItemStatusRegistered {
+			p.Values.Add("itemId", item.ID.String())
+		}
+	}
+	if unlabeledCount := len(p.Values["itemId"]); unlabeledCount > 0 && unlabeledCount < len(items) {
+		p.Values.Set("scope", "selected")
+	}
+	p.Values.Set("startPosition", "1")
+}
+
+// IsSelected reports whether the checkbox of item is checked.
+func (v labelsView) IsSelected(item catalog.Item) bool {
+	return slices.Contains(v.Values["itemId"], item.ID.String())
+}
+
+// DescribeLayout returns the name of a layout in the list of sheets.
+func (v labelsView) DescribeLayout(layout label.Layout) string {
+	return v.T("labels.layout", "Columns", layout.ColumnCount, "Rows", layout.RowCount, "Paper", layout.Paper.Name,
+		"Width", v.formatNumber(layout.Width), "Height", v.formatNumber(layout.Height))
+}
+
+func (h *handler) submitLabels(r *request) error {
+	document, err := h.generateLabels(r)
+	if err != nil {
+		return r.refuseForm(err, h.showLabels)
+	}
+	r.sendFile("application/pdf", r.page.T("labels.fileName"), document)
+	return nil
+}
+
+func (h *handler) generateLabels(r *request) ([]byte, error) {
+	if err := r.parseForm(maxFormBytes); err != nil {
+		return nil, err
+	}
+	if err := h.VendorPortal.LimitFileForm(r.Context(), r.session); err != nil {
+		return nil, err
+	}
+	itemIDs, selectionErr := r.page.parseSelection()
+	startPosition, startErr := r.page.parseNumber("startIndex", "1")
+	offsetX, offsetXErr := r.page.parseNumber("offsetXMm", "0")
+	offsetY, offsetYErr := r.page.parseNumber("offsetYMm", "0")
+	if err := cmp.Or(selectionErr, startErr, offsetXErr, offsetYErr); err != nil {
+		return nil, err
+	}
+	return h.Labels.GenerateLabels(r.Context(), r.session.Actor, r.session.Bazaar.ID, label.Request{
+		LayoutID:     r.page.Values.Get("layoutId"),
+		ItemIDs:      itemIDs,
+		StartIndex:   int(startPosition) - 1,
+		OffsetX:      offsetX,
+		OffsetY:      offsetY,
+		ShowCutLines: r.page.Values.Has("showCutLines"),
+	})
+}
+
+// parseSelection returns nil for all items.
+func (p *Page) parseSelection() (itemIDs []uuid.UUID, err error) {
+	if p.Values.Get("scope") != "selected" {
+		return nil, nil
+	}
+	for _, value := range p.Values["itemId"] {
+		if itemID, err := uuid.Parse(value); err == nil {
+			itemIDs = append(itemIDs, itemID)
+		}
+	}
+	if len(itemIDs) == 0 {
+		return nil, apperror.Unprocessable(apperror.CodeLabelSelectionEmpty, "scope selected requires an itemId")
+	}
+	return itemIDs, nil
+}
+
+func (p *Page) parseNumber(field, defaultText string) (float64, error) {
+	text := cmp.Or(strings.TrimSpace(p.Values.Get(inputNamesByField[field])), defaultText)
+	number, err := strconv.ParseFloat(text, 64)
+	if err != nil {
+		return 0, apperror.Invalid(field, apperror.FieldOutOfRange, "%s must be a number, received %q", field, text)
+	}
+	return number, nil
+}
