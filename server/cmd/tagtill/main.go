@@ -9,6 +9,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 
 	redislogging "github.com/redis/go-redis/v9/logging"
@@ -19,7 +20,14 @@ import (
 	"tagtill/server/internal/database"
 )
 
+// defaultMemoryLimitBytes is a soft limit. Without it the heap grows to twice its live size while a
+// large PDF is rendered.
+const defaultMemoryLimitBytes = 140 << 20
+
 func main() {
+	if os.Getenv("GOMEMLIMIT") == "" {
+		debug.SetMemoryLimit(defaultMemoryLimitBytes)
+	}
 	if err := runServer(); err != nil {
 		fmt.Fprintln(os.Stderr, "tagtill:", err)
 		os.Exit(1)

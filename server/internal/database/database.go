@@ -13,6 +13,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 
 	"tagtill/server/internal/database/dbgen"
 )
@@ -85,6 +86,8 @@ func parseURL(url string) (*pgxpool.Config, error) {
 }
 
 func configureConnection(ctx context.Context, connection *pgx.Conn) error {
+	// Without this, pgx converts every UUID through its text form.
+	pgxuuid.Register(connection.TypeMap())
 	// By default pgx returns times in the time zone of the process.
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
