@@ -36,7 +36,8 @@ CREATE TABLE vendors (
   last_inherited_item_no   integer NOT NULL DEFAULT 0,
   -- The same person in the bazaar that this one was copied from.
   source_vendor_id         uuid,
-  portal_token             text UNIQUE,
+  -- Shared with the same vendor in each bazaar that their items were carried over to.
+  portal_token             text,
   version                  bigint NOT NULL,
   created_at               timestamptz NOT NULL DEFAULT now(),
   deleted_at               timestamptz
@@ -45,6 +46,7 @@ CREATE TABLE vendors (
 CREATE UNIQUE INDEX vendors_number_key ON vendors (bazaar_id, number)
   WHERE deleted_at IS NULL OR last_item_no > 0;
 CREATE INDEX ON vendors (bazaar_id, version);
+CREATE UNIQUE INDEX ON vendors (portal_token, bazaar_id) WHERE portal_token IS NOT NULL;
 
 -- Selling an item writes to each of this table's four indexes. PostgreSQL decodes a row from the
 -- left, so the columns that counts and searches read over a whole bazaar come first.

@@ -16,7 +16,7 @@ import (
 
 type labelsView struct {
 	*Page
-	// Items holds the items that can get a label, in code order.
+	// Items holds the items that can get a label, first those without one.
 	Items   []catalog.Item
 	Layouts []label.Layout
 }
@@ -29,28 +29,26 @@ func (h *handler) showLabels(r *request) error {
 	if err != nil {
 		return err
 	}
-	items = slices.DeleteFunc(items, func(item catalog.Item) bool {
-		return item.Status != dbgen.ItemStatusRegistered && item.Status != dbgen.ItemStatusLabeled
-	})
-	slices.SortFunc(items, func(a, b catalog.Item) int { return a.ItemNo - b.ItemNo })
+	unlabeledItems, labeledItems := filterItems(items, dbgen.ItemStatusRegistered), filterItems(items, dbgen.ItemStatusLabeled)
 	if len(r.page.Values) == 0 {
-		r.page.setLabelDefaults(items)
-	}
-	return r.renderPage("labels", labelsView{Page: r.page, Items: items, Layouts: label.ListLayouts()})
-}
-
-// setLabelDefaults selects the items without a label by id, not by status, so that submitting the
-// form again gives the same file.
-func (p *Page) setLabelDefaults(items []catalog.Item) {
-	for _, item := range items {
-		if item.Status == dbgen.ItemStatusRegistered {
-			p.Values.Add("itemId", item.ID.String())
+		r.page.Values.Set("startPosition", "1")
+		if len(unlabeledItems) > 0 && len(labeledItems) > 0 {
+			r.page.selectItems(unlabeledItems)
 		}
 	}
-	if unlabeledCount := len(p.Values["itemId"]); unlabeledCount > 0 && unlabeledCount < len(items) {
-		p.Values.Set("scope", "selected")
+	return r.renderPage("labels", labelsView{Page: r.page, Items: slices.Concat(unlabeledItems, labeledItems), Layouts: label.ListLayouts()})
+}
+
+func filterItems(items []catalog.Item, status dbgen.ItemStatus) []catalog.Item {
+	return slices.DeleteFunc(slices.Clone(items), func(item catalog.Item) bool { return item.Status != status })
+}
+
+// selectItems selects by id, not by status, so that submitting the form again gives the same file.
+func (p *Page) selectItems(items []catalog.Item) {
+	p.Values.Set("scope", "selected")
+	for _, item := range items {
+		p.Values.Add("itemId", item.ID.String())
 	}
-	p.Values.Set("startPosition", "1")
 }
 
 // IsSelected reports whether the checkbox of item is checked.

@@ -145,6 +145,16 @@ func TestUsedConfirmationLinkDoesNotBringBackADeletedVendor(t *testing.T) {
 	assert.Equal(t, http.StatusNotFound, confirmation.submitForm("Confirm", nil).status)
 }
 
+func TestRevokingALinkEndsItsConfirmationLink(t *testing.T) {
+	f := newFixture(t, nil)
+	confirmation := openPage(t, f.requestSignUp(newEmail))
+	confirmation.submitForm("Confirm", nil)
+
+	f.organizer.Delete(buildLinkPath(f.organizer.ListVendors(f.bazaarID, "search=anna").Data[0])).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, http.StatusNotFound, confirmation.submitForm("Confirm", nil).status)
+}
+
 func Test200SimultaneousSignUpsFor100PlacesGive100Vendors(t *testing.T) {
 	const signUpCount = 200
 	f := newFixture(t, apitest.JSON{"maxVendorCount": 100})

@@ -48,11 +48,7 @@ func (s *Service) ExportReport(
 }
 
 func (f csvFile) writeColumnTitles(columnNames ...string) {
-	titles := make([]string, len(columnNames))
-	for index, columnName := range columnNames {
-		titles[index] = f.translator.Translate("report.column."+columnName, nil)
-	}
-	f.WriteHeader(titles...)
+	f.WriteHeader(f.translator.TranslateAll("report.column.", columnNames)...)
 }
 
 func (f csvFile) writeRevenueByHour(reports Reports) {

@@ -3,8 +3,13 @@
 UPDATE vendors SET portal_token = replace(gen_random_uuid()::text, '-', '')
 WHERE id = ANY(@ids::uuid[]) AND portal_token IS NULL AND deleted_at IS NULL;
 
+-- A confirmation link would lead to the vendor's next token, so it ends too.
 -- name: RevokePortalToken :exec
-UPDATE vendors SET portal_token = NULL WHERE portal_token = @token::text;
+WITH revoked AS (
+  UPDATE vendors SET portal_token = NULL WHERE portal_token = @token::text RETURNING vendors.bazaar_id, vendors.email
+)
+DELETE FROM vendor_sign_ups USING revoked
+WHERE vendor_sign_ups.bazaar_id = revoked.bazaar_id AND vendor_sign_ups.email = revoked.email;
 
 -- name: ListPortalPeriods :many
 SELECT sqlc.embed(bazaars), vendors.id AS vendor_id

@@ -5,6 +5,7 @@
   font-display: swap;
   src: url('inter-regular.ttf');
 }
+
 @font-face {
   font-family: Inter;
   font-weight: 700;
@@ -83,9 +84,11 @@ main {
   max-width: 1080px;
   margin: 0 auto auto;
 }
+
 main.narrow {
   max-width: 640px;
 }
+
 main.centered {
   max-width: 420px;
   margin: auto;
@@ -107,6 +110,7 @@ h1 {
   line-height: 1.2;
   letter-spacing: -0.01em;
 }
+
 h2,
 h3 {
   display: flex;
@@ -114,9 +118,11 @@ h3 {
   align-items: center;
   font-size: 1.0625rem;
 }
+
 a {
   color: var(--accent-text);
 }
+
 code {
   padding: 12px 16px;
   border-radius: 12px;
@@ -127,6 +133,7 @@ code {
   -webkit-user-select: all;
   user-select: all;
 }
+
 :focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: 2px;
@@ -142,6 +149,7 @@ code {
   stroke-linecap: round;
   stroke-linejoin: round;
 }
+
 h2 .icon,
 footer .icon {
   color: var(--accent-text);
@@ -150,12 +158,14 @@ footer .icon {
 .secondary {
   color: var(--secondary-text);
 }
+
 .hint,
 small {
   color: var(--secondary-text);
   font-size: 0.8125rem;
   font-weight: 400;
 }
+
 .overline {
   color: var(--accent-text);
   font-size: 0.75rem;
@@ -163,16 +173,19 @@ small {
   letter-spacing: 0.06em;
   text-transform: uppercase;
 }
+
 .display {
   font-size: clamp(2rem, 11vw, 3rem);
   font-weight: 700;
   line-height: 1.25;
   letter-spacing: -0.02em;
 }
+
 .amount {
   font-variant-numeric: tabular-nums;
   white-space: nowrap;
 }
+
 .notes {
   white-space: pre-line;
 }
@@ -184,6 +197,7 @@ small {
   align-content: start;
   align-items: start;
 }
+
 .first-on-phone {
   order: -1;
 }

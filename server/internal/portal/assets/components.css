@@ -1,13 +1,8 @@
-.vendor-header {
-  display: flex;
-  gap: 16px;
-  align-items: flex-start;
-  justify-content: space-between;
-}
 .vendor-number {
   display: grid;
-  flex: none;
+  float: right;
   min-width: 76px;
+  margin-left: 12px;
   padding: 8px 12px;
   border-radius: 16px;
   background: var(--accent);
@@ -15,10 +10,12 @@
   font-size: 0.75rem;
   text-align: center;
 }
+
 .vendor-number strong {
   font-size: 2rem;
   line-height: 1.15;
 }
+
 .back {
   display: inline-flex;
   gap: 4px;
@@ -37,6 +34,7 @@
   border-radius: 16px;
   background: var(--surface);
 }
+
 .card-header,
 .result {
   display: flex;
@@ -44,20 +42,24 @@
   gap: 12px 16px;
   align-items: center;
 }
+
 /* The heading takes the free space beside the buttons. Buttons that wrap fill their line. */
 .card-header > :first-child,
 .result > :first-child {
   flex-grow: 999;
 }
+
 .actions {
   display: flex;
   flex-grow: 1;
   flex-wrap: wrap;
   gap: 8px;
 }
+
 .actions:empty {
   display: none;
 }
+
 .actions .button,
 .result .button {
   flex-grow: 1;
@@ -67,15 +69,18 @@
   display: flex;
   gap: 16px;
 }
+
 .figures .card {
   flex: auto;
   gap: 0;
   align-content: space-between;
 }
+
 .figures dt,
 .terms dt {
   color: var(--secondary-text);
 }
+
 .figures dd {
   font-size: clamp(1.375rem, 6.5vw, 2rem);
   font-weight: 700;
@@ -87,12 +92,14 @@
   gap: 12px;
   font-size: 0.875rem;
 }
+
 .terms div {
   display: flex;
   flex-wrap: wrap;
   gap: 0 16px;
   justify-content: space-between;
 }
+
 .terms dd {
   font-weight: 700;
 }
@@ -101,13 +108,16 @@
   margin-bottom: -8px;
   list-style: none;
 }
+
 .rows > li {
   border-top: 1px solid var(--border);
 }
+
 .rows.scrolling {
   max-height: 340px;
   overflow-y: auto;
 }
+
 .row {
   display: flex;
   gap: 12px;
@@ -116,25 +126,30 @@
   color: inherit;
   text-decoration: none;
 }
+
 .row > .icon {
   margin-left: -4px;
   color: var(--secondary-text);
 }
+
 .row[href]:is(:hover, :active) .row-text strong {
   color: var(--accent-text);
   text-decoration: underline;
 }
+
 .row-text {
   display: grid;
   flex: 1;
   hyphens: auto;
 }
+
 .row-end {
   display: grid;
   flex: none;
   gap: 4px;
   justify-items: end;
 }
+
 .tile {
   display: grid;
   flex: none;
@@ -164,6 +179,7 @@
   font-size: 0.75rem;
   font-weight: 700;
 }
+
 .banner {
   display: flex;
   gap: 8px;
@@ -171,17 +187,20 @@
   border-radius: 12px;
   font-size: 0.875rem;
 }
+
 .success,
 .sold {
   background: #10b98126;
   color: var(--success);
 }
+
 .info,
 .labeled,
 .offered {
   background: #3b82f620;
   color: var(--info);
 }
+
 .warning,
 .unlabeled,
 .disputed,
@@ -189,6 +208,7 @@
   background: #f59e0b26;
   color: var(--warning);
 }
+
 .error,
 .button.error {
   background: #ef444426;
@@ -202,6 +222,7 @@
   padding-block: 32px;
   text-align: center;
 }
+
 .state > .icon {
   width: 64px;
   height: 64px;
@@ -211,10 +232,13 @@
   background: var(--accent-tint);
   color: var(--accent-text);
 }
+
 .state p {
   max-width: 44ch;
+  text-wrap: balance;
   color: var(--secondary-text);
 }
+
 .state .button {
   margin-block: 8px;
   padding-inline: 24px;

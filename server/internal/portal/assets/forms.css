@@ -5,18 +5,22 @@
   align-items: start;
   border: 0;
 }
+
 .wide {
   grid-column: 1 / -1;
 }
+
 .field {
   display: grid;
   gap: 4px;
 }
+
 .field label {
   font-size: 0.8125rem;
   font-weight: 700;
   line-height: 1.25rem;
 }
+
 .field-error {
   color: var(--error);
   font-size: 0.8125rem;
@@ -35,24 +39,39 @@
   font-size: 1rem;
   outline-offset: -1px;
 }
+
 .field :is(input, textarea)[aria-invalid] {
   border-color: var(--error);
   outline-color: var(--error);
 }
+
 .field input:disabled {
   background: var(--raised);
 }
+
 .field input[type='file'] {
   padding: 6px;
   font-size: 0.875rem;
 }
+
+/* The two gradients draw the arrow. The browser's own ignores the padding. */
+.field select {
+  padding-right: 36px;
+  appearance: none;
+  background:
+    linear-gradient(45deg, transparent 50%, currentcolor 50%) right 22px center / 6px 6px no-repeat,
+    linear-gradient(-45deg, transparent 50%, currentcolor 50%) right 16px center / 6px 6px no-repeat
+      var(--surface);
+}
 textarea {
   resize: vertical;
 }
+
 ::placeholder {
   color: var(--secondary-text);
   opacity: 1;
 }
+
 ::file-selector-button {
   margin-right: 12px;
   padding: 8px 12px;
@@ -76,6 +95,7 @@ textarea {
   min-height: 44px;
   cursor: pointer;
 }
+
 .choice input {
   flex: none;
   width: 22px;
@@ -84,6 +104,7 @@ textarea {
   accent-color: var(--accent);
   outline-offset: 0;
 }
+
 form:has(#scope-all:checked) .selection {
   display: none;
 }
@@ -105,18 +126,22 @@ form:has(#scope-all:checked) .selection {
   text-decoration: none;
   cursor: pointer;
 }
+
 .button.primary {
   min-height: 56px;
   background: var(--accent);
   color: var(--on-accent);
   font-size: 1rem;
 }
+
 .button:hover {
   filter: brightness(0.96);
 }
+
 .button:active {
   filter: brightness(0.88);
 }
+
 .sticky-actions {
   position: sticky;
   bottom: 0;
@@ -132,9 +157,11 @@ details.card {
   display: block;
   padding-block: 4px;
 }
+
 details.card[open] {
   padding-bottom: 16px;
 }
+
 summary {
   display: flex;
   gap: 8px;
@@ -144,12 +171,15 @@ summary {
   font-weight: 700;
   cursor: pointer;
 }
+
 summary::-webkit-details-marker {
   display: none;
 }
+
 summary.destructive {
   color: var(--error);
 }
+
 [open] > .expander .icon {
   transform: rotate(90deg);
 }

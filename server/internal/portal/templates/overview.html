@@ -2,12 +2,10 @@
 
 {{define "main"}}
 <main>
-  <header class="vendor-header">
-    <div>
-      <p class="overline">{{.Vendor.Name}}</p>
-      {{template "bazaar-heading" .}}
-    </div>
+  <header>
     <p class="vendor-number"><span>{{.T "overview.number"}}</span> <strong>{{.Vendor.Number}}</strong></p>
+    <p class="overline">{{.Vendor.Name}}</p>
+    {{template "bazaar-heading" .}}
   </header>
   {{template "success-banner" .Notice}}
   <div class="columns">
