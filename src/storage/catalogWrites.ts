@@ -54,20 +54,30 @@ export async function saveCatalogPage(
   );
 }
 
-/** Deletes the rows that a download of the whole catalog did not bring again. */
+/**
+ * Deletes the rows that a download of the whole catalog did not bring again. A superseded download
+ * deletes nothing, because its later pages were not saved.
+ */
 export async function deleteEarlierGenerations(
   database: SqlDatabase,
   cursor: DownloadCursor,
 ): Promise<void> {
   for (const table of ['items', 'vendors']) {
     await database.runStatement(
-      `DELETE FROM ${table} WHERE bazaar_id = $bazaarId AND generation < $generation`,
+      `DELETE FROM ${table} WHERE bazaar_id = $bazaarId AND generation < $generation
+         AND $generation = (SELECT generation FROM download_cursors WHERE bazaar_id = $bazaarId)`,
       { $bazaarId: cursor.bazaarId, $generation: cursor.generation },
     );
   }
 }
 
 /** The foreign keys cascade to the vendors and items. The sale history stays. */
+export function deleteCatalog(database: SqlDatabase, bazaarId: string): Promise<void> {
+  return database.runStatement('DELETE FROM download_cursors WHERE bazaar_id = $bazaarId', {
+    $bazaarId: bazaarId,
+  });
+}
+
 export function deleteAllCatalogs(database: SqlDatabase): Promise<void> {
   return database.runStatement('DELETE FROM download_cursors');
 }

@@ -1,6 +1,11 @@
 import { setUpTestRegisters } from '../../dev/testing/testRegister';
-import { ensureDownloadCursor, isCatalogComplete } from '../storage/downloadCursors';
+import {
+  ensureDownloadCursor,
+  isCatalogComplete,
+  resetDownloadCursor,
+} from '../storage/downloadCursors';
 import { downloadCatalog } from './catalogDownload';
+import { findCatalogItem } from './itemLookup';
 
 const startRegister = setUpTestRegisters();
 
@@ -59,6 +64,20 @@ it('does not count an interrupted download as a catalog', async () => {
   await expect(downloadCatalog(device, bazaar)).rejects.toMatchObject({ kind: 'network' });
 
   expect(await isCatalogComplete(device.database, bazaar.id)).toBe(false);
+});
+
+it('keeps the old catalog when a second resync supersedes the download of the first', async () => {
+  const { device, server } = await startRegister();
+  const bazaar = server.seedBazaar();
+  const { id } = server.seedItem(bazaar.id);
+  await downloadCatalog(device, bazaar);
+  await resetDownloadCursor(device.database, bazaar.id);
+
+  const download = downloadCatalog(device, bazaar);
+  await resetDownloadCursor(device.database, bazaar.id);
+  await download;
+
+  expect(await findCatalogItem(device, bazaar.id, '0001001')).toMatchObject({ id });
 });
 
 it('asks only for the changes after the first download', async () => {
