@@ -2,6 +2,7 @@ import { setImmediate as waitForPendingWork } from 'node:timers/promises';
 
 import { createDeferred } from '../../dev/testing/deferred';
 import { createFakeStorage } from '../../dev/testing/fakeStorage';
+import { cartsSlice } from './cartsSlice';
 import storedStateV1 from './fixtures/storedStateV1.json';
 import { changeSettings } from './settingsSlice';
 import { openStore } from './store';
@@ -62,6 +63,18 @@ it.each([
   await expect(openStore(storage)).rejects.toThrow();
 
   expect(storage.entries.get(STATE_KEY)).toBe(expected);
+});
+
+it('writes a cart line at once, without waiting for a timer', async () => {
+  jest.useFakeTimers();
+  const storage = createFakeStorage();
+  const { store } = await openStore(storage);
+  const [line] = storedStateV1.carts['bazaar-1'].lines;
+
+  store.dispatch(cartsSlice.actions.addLine({ bazaarId: 'bazaar-1', line }));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(storage.entries.get(STATE_KEY)).toContain(line.id);
 });
 
 it('repeats a failed write on the next confirmation, with no further state change', async () => {

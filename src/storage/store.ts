@@ -31,6 +31,14 @@ const rootReducer = combineSlices(
 
 export type RootState = ReturnType<typeof rootReducer>;
 
+/**
+ * Each write serializes the whole queue, so writing after every upload of a long queue would take
+ * quadratic time. A sale whose removal was not written yet is only uploaded again.
+ */
+const QUEUE_WRITE_INTERVAL_MS = 500;
+/** A change to one of these is written at once, together with the queue. */
+const UNTHROTTLED_SLICES = ['session', 'settings', 'drafts', 'carts', 'registers'] as const;
+
 export interface PersistedStore {
   store: Store<RootState>;
   /** Resolves when the current state is in storage, and rejects when writing it fails. */
@@ -50,6 +58,7 @@ export async function openStore(keyValueStorage: KeyValueStorage): Promise<Persi
     storage,
     blacklist: [syncStatusSlice.name],
     timeout: 0,
+    throttle: QUEUE_WRITE_INTERVAL_MS,
   };
   const storedState = await migrateState((await getStoredState(config)) as PersistedState);
 
@@ -66,6 +75,17 @@ export async function openStore(keyValueStorage: KeyValueStorage): Promise<Persi
     const startedPersistor = persistStore(store, null, () => {
       resolve(startedPersistor);
     });
+  });
+
+  let previousState = store.getState();
+  store.subscribe(() => {
+    const state = store.getState();
+    const isWriteDue = UNTHROTTLED_SLICES.some((name) => state[name] !== previousState[name]);
+    // flush() dispatches an action, and so calls this listener again.
+    previousState = state;
+    if (isWriteDue) {
+      void persistor.flush();
+    }
   });
 
   return {
