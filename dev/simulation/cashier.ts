@@ -1,6 +1,5 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-
 import { findLocalSale } from '../../src/sync/localSales';
+import { createDeferred } from '../testing/deferred';
 import type { Basket } from './baskets';
 import type { SimulatedPhone } from './SimulatedPhone';
 
@@ -36,12 +35,17 @@ async function killDuringPayment(
   totalCents: number,
   killPoint: KillPoint,
 ): Promise<string | undefined> {
+  let saleId = '';
+  const writeStart = createDeferred();
+  phone.device.store.subscribe(() => {
+    const { unconfirmedSale } = phone.state.syncStatus;
+    if (unconfirmedSale) {
+      saleId = unconfirmedSale.id;
+      writeStart.resolve();
+    }
+  });
   const completion = phone.cart.completeSale(totalCents);
-  await yieldToEventLoop();
-  const saleId = phone.state.syncStatus.unconfirmedSale?.id ?? '';
-  if (killPoint === 'afterWrite') {
-    await completion;
-  }
+  await (killPoint === 'afterWrite' ? completion : Promise.race([writeStart.promise, completion]));
   await phone.restartApp();
   return (await findLocalSale(phone.device, saleId))?.id;
 }

@@ -1,4 +1,5 @@
 import { createRegisterActions } from '../../src/sync/registerActions';
+import { advanceUntil } from './advanceUntil';
 import { countFault } from './faultCounts';
 import type { SimulatedPhone } from './SimulatedPhone';
 import type { SimulationContext } from './types';
@@ -54,15 +55,27 @@ function createServerFaults({ cluster, random }: SimulationContext): Record<stri
 }
 
 /** Selling continues during the dump. Everything that the server receives after it is lost. */
-function createBackupFault({ cluster }: SimulationContext): FaultSwitch {
+function scheduleBackup(context: SimulationContext, roundCount: number): ScheduledAction[] {
+  const { clock, cluster, phones, faultCounts } = context;
   let backup: Promise<Buffer>;
-  return async (isActive) => {
-    if (isActive) {
-      backup = cluster.dumpDatabase();
-    } else {
-      await cluster.restoreDatabase(await backup);
-    }
-  };
+
+  async function restoreBackup(): Promise<void> {
+    await advanceUntil(clock, 'a register with an empty queue', () =>
+      phones.some((phone) => !phone.sellingBlock && phone.state.queue.length === 0),
+    );
+    countFault(faultCounts, 'saleMissingFromBackup', await cluster.restoreDatabase(await backup));
+  }
+
+  return [
+    {
+      round: roundCount * 0.4,
+      runAction: () => {
+        backup = cluster.dumpDatabase();
+      },
+    },
+    { round: roundCount * 0.6, runAction: () => backup },
+    { round: roundCount - 1, runAction: restoreBackup },
+  ];
 }
 
 /** Returns the actions in order of their rounds. Every fault ends before `roundCount`. */
@@ -109,7 +122,7 @@ export function drawFaultSchedule(
   const serverFaults = Array.from({
     length: Math.ceil(roundCount / SERVER_FAULT_INTERVAL),
   }).flatMap(() => Object.entries(createServerFaults(context)));
-  const rangeLength = Math.floor(roundCount / (serverFaults.length + 1));
+  const rangeLength = Math.floor(roundCount / serverFaults.length);
   const maxDuration = Math.min(MAX_SERVER_FAULT_ROUNDS, rangeLength);
   for (const [index, [kind, setActive]] of serverFaults.entries()) {
     const startRound = index * rangeLength + random.drawInteger(0, rangeLength - maxDuration);
@@ -121,13 +134,7 @@ export function drawFaultSchedule(
     );
   }
   if (options.shouldRestoreBackup) {
-    const restoreRound = serverFaults.length * rangeLength;
-    scheduleFault(
-      'restoredBackup',
-      createBackupFault(context),
-      Math.floor(restoreRound / 2),
-      restoreRound,
-    );
+    actions.push(...scheduleBackup(context, roundCount));
   }
 
   return actions.sort((first, second) => first.round - second.round);

@@ -1,17 +1,11 @@
 import { parseArgs } from 'node:util';
 
+import { parseInteger } from '../stack/arguments';
 import { buildGoServer } from '../stack/goServer';
 import { runMain } from '../stack/processes';
 import { runSimulation } from './simulation';
 
 const MIN_BASKET_COUNT = 200;
-
-function parseInteger(name: string, text: string, minimum: number): number {
-  if (!/^\d{1,9}$/.test(text) || Number(text) < minimum) {
-    throw new Error(`--${name} must be an integer of at least ${minimum}, received ${text}`);
-  }
-  return Number(text);
-}
 
 runMain(async () => {
   const { values } = parseArgs({

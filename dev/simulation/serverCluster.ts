@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
 import { startGoServer, type GoServer } from '../stack/goServer';
-import { createTestDatabase } from '../stack/postgres';
+import { createTestDatabase, getTestPostgresAddress, runQuery } from '../stack/postgres';
 import { assertRedisReachable, getTestRedisAddress } from '../stack/redis';
 import { startSmtpSink } from '../stack/smtpSink';
 import { startTcpProxy, type TcpProxy } from './tcpProxy';
@@ -22,8 +22,8 @@ export interface ServerCluster {
   killServer: (index: number) => Promise<void>;
   restartServer: (index: number) => Promise<void>;
   dumpDatabase: () => Promise<Buffer>;
-  /** Stops the servers, replaces the database's contents with `backup`, and starts them again. */
-  restoreDatabase: (backup: Buffer) => Promise<void>;
+  /** Restarts the servers on the contents of `backup`. Returns how many sales that removed. */
+  restoreDatabase: (backup: Buffer) => Promise<number>;
 }
 
 /** Starts the servers on a database of their own. They reach it and Redis only through proxies. */
@@ -67,8 +67,14 @@ export async function startServerCluster(cleanups: Cleanups): Promise<ServerClus
     return (await runProgram('pg_dump', ['--format=custom', database.url], options)).stdout;
   }
 
-  async function restoreDatabase(backup: Buffer): Promise<void> {
+  async function countSales(): Promise<number> {
+    const address = { ...getTestPostgresAddress(), url: database.url };
+    return Number((await runQuery(address, 'SELECT FROM sales')).rowCount);
+  }
+
+  async function restoreDatabase(backup: Buffer): Promise<number> {
     await killAllServers();
+    const saleCountBefore = await countSales();
     const restore = runProgram('pg_restore', [
       '--clean',
       '--single-transaction',
@@ -76,7 +82,9 @@ export async function startServerCluster(cleanups: Cleanups): Promise<ServerClus
     ]);
     restore.child.stdin?.end(backup);
     await restore;
+    const removedSaleCount = saleCountBefore - (await countSales());
     await startAllServers();
+    return removedSaleCount;
   }
 
   cleanups.push(smtpSink.stop, postgresProxy.stop, redisProxy.stop, killAllServers);

@@ -23,9 +23,10 @@ it('credits every cent once on a sale day with faults', async () => {
 });
 
 it('recovers the sales that a restored backup lacks', async () => {
-  expect(await runSimulation({ ...shortRun, seed: 2, shouldRestoreBackup: true })).toMatchObject(
-    exactResult,
-  );
+  const actual = await runSimulation({ ...shortRun, seed: 2, shouldRestoreBackup: true });
+
+  expect(actual.faultCounts.saleMissingFromBackup).toBeGreaterThan(0);
+  expect(actual).toMatchObject(exactResult);
 });
 
 it('finds doubled sales when uploads are not idempotent', async () => {
