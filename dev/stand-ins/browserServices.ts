@@ -52,7 +52,6 @@ export function createBrowserServices(apiUrl: string, controls: PreviewControls)
     },
     filePicker: { pickFile },
     clipboard: {
-      readText: () => navigator.clipboard.readText(),
       writeText: (text) => navigator.clipboard.writeText(text),
     },
     scanFeedback: {

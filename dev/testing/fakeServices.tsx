@@ -48,7 +48,7 @@ export function createFakeServices(options: { apiUrl: string; clock?: Clock }): 
     },
     sharing: { shareFile: mockResult(), shareText: mockResult() },
     filePicker: { pickFile: mockResult(null) },
-    clipboard: { readText: mockResult(''), writeText: mockResult() },
+    clipboard: { writeText: mockResult() },
     scanFeedback: { playSound: mockResult(), playVibration: mockResult() },
     wakeLock: { acquireLock: mockResult(), releaseLock: mockResult() },
     openSystemSettings: mockResult(),

@@ -1,8 +1,10 @@
 import type { QueryKey } from '@tanstack/react-query';
 
 export const BAZAAR_LIST_QUERY_KEY: QueryKey = ['bazaars'];
-/** The prefix of the queries that read the device's catalog, queue and sale history. */
+/** The prefix of the queries that read the device's catalog. */
 export const LOCAL_QUERY_PREFIX: QueryKey = ['local'];
+/** The prefix of the queries that read only the device's queue and sale history. */
+export const LOCAL_SALES_QUERY_PREFIX: QueryKey = ['localSales'];
 
 /** Live events refetch the queries under this prefix, and a role change resets them. */
 export function getBazaarQueryPrefix(bazaarId: string): QueryKey {

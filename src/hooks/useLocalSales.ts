@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { LOCAL_QUERY_PREFIX } from '../api/queryKeys';
+import { LOCAL_SALES_QUERY_PREFIX } from '../api/queryKeys';
 import { useDevice } from '../context/DeviceContext';
 import type { LocalSale } from '../storage/types';
 import { findLocalSale, listLocalSales } from '../sync/localSales';
@@ -13,7 +13,7 @@ export function useLocalSales(): UseQueryResult<LocalSale[]> {
   const device = useDevice();
   const bazaarId = useBazaarId();
   return useQuery({
-    queryKey: [...LOCAL_QUERY_PREFIX, 'sales', bazaarId],
+    queryKey: [...LOCAL_SALES_QUERY_PREFIX, 'sales', bazaarId],
     queryFn: () => listLocalSales(device, bazaarId),
   });
 }
@@ -21,7 +21,7 @@ export function useLocalSales(): UseQueryResult<LocalSale[]> {
 export function useLocalSale(saleId: string): UseQueryResult<LocalSale | null> {
   const device = useDevice();
   return useQuery({
-    queryKey: [...LOCAL_QUERY_PREFIX, 'sale', saleId],
+    queryKey: [...LOCAL_SALES_QUERY_PREFIX, 'sale', saleId],
     queryFn: () => findLocalSale(device, saleId),
   });
 }

@@ -107,7 +107,6 @@ export interface FilePicker {
 }
 
 export interface Clipboard {
-  readText: () => Promise<string>;
   writeText: (text: string) => Promise<void>;
 }
 

@@ -3,6 +3,7 @@ import { v4 as generateUuid } from 'uuid';
 import { getErrorKind } from '../api/apiError';
 import { fetchBazaarList } from '../api/bazaarList';
 import { getBazaar, type Bazaar } from '../api/generated';
+import { deleteCatalog } from '../storage/catalogWrites';
 import { changeRegister, ensureRegister } from '../storage/registersSlice';
 import { setSelectedBazaar } from '../storage/sessionSlice';
 import { addNotice, setPauseReason } from '../storage/syncStatusSlice';
@@ -68,6 +69,7 @@ export async function refreshSelectedBazaar(context: SyncContext): Promise<void>
       selectBazaar(context, null);
       store.dispatch(addNotice('membershipEnded'));
       events.emit('membershipEnded', before.id);
+      await deleteCatalog(context.database, before.id);
     }
   }
 }

@@ -63,7 +63,7 @@ export async function downloadCatalog(context: SyncContext, bazaar: Bazaar): Pro
       await deleteEarlierGenerations(database, cursor);
     }
     await saveCatalogVersion(database, cursor, version);
-    events.emit('localDataChanged');
+    events.emit('catalogChanged');
   } finally {
     reportProgress(undefined);
   }

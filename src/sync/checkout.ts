@@ -53,6 +53,6 @@ export async function completeSale(
     return { outcome: 'storageFailed' };
   }
   store.dispatch(confirmSale());
-  context.events.emit('localDataChanged');
+  context.events.emit('salesChanged');
   return { outcome: 'completed', saleId: sale.id };
 }

@@ -54,7 +54,7 @@ export async function downloadHistory(context: SyncContext, bazaar: Bazaar): Pro
       .map((serverSale) => ({ recordedSale: convertServerSale(serverSale), serverSale }))
       .reverse();
     await saveHistoryEntries(database, entries);
-    events.emit('localDataChanged');
+    events.emit('salesChanged');
   }
   await saveHistoryVersion(database, cursor, bazaar.version);
 }

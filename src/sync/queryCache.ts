@@ -7,7 +7,12 @@ import {
 } from '@tanstack/react-query-persist-client';
 
 import { createQueryClient, refreshQueries } from '../api/queryClient';
-import { getBazaarQueryPrefix, isPersistedQueryKey, LOCAL_QUERY_PREFIX } from '../api/queryKeys';
+import {
+  getBazaarQueryPrefix,
+  isPersistedQueryKey,
+  LOCAL_QUERY_PREFIX,
+  LOCAL_SALES_QUERY_PREFIX,
+} from '../api/queryKeys';
 import { watchRoleChanges } from '../api/roleChanges';
 import type { DeviceServices } from '../services/types';
 import { addNotice } from '../storage/syncStatusSlice';
@@ -62,7 +67,11 @@ export async function openQueryCache(
   events.on('serverDataChanged', (bazaarId) => {
     refreshQueries(queryClient, bazaarId === null ? [] : getBazaarQueryPrefix(bazaarId));
   });
-  events.on('localDataChanged', () => {
+  events.on('catalogChanged', () => {
+    refreshQueries(queryClient, LOCAL_QUERY_PREFIX);
+  });
+  events.on('salesChanged', () => {
+    refreshQueries(queryClient, LOCAL_SALES_QUERY_PREFIX);
     refreshQueries(queryClient, LOCAL_QUERY_PREFIX);
   });
   events.on('sessionEnded', () => {

@@ -12,7 +12,7 @@ export async function startResync(context: SyncContext, bazaarId: string): Promi
     store.dispatch(requeueSales(await resetHistory(database, bazaarId)));
   });
   events.emit('resyncStarted');
-  events.emit('localDataChanged');
+  events.emit('salesChanged');
 }
 
 /** Rejects when the server is unreachable, since every sale would then show as unsynced. */

@@ -80,11 +80,11 @@ export async function uploadNextSale(context: SyncContext): Promise<void> {
     }
     deferSale(context, sale, error);
   }
-  context.events.emit('localDataChanged');
+  context.events.emit('salesChanged');
 }
 
 /** Offers a sale that the server rejected to the uploader again. */
 export function retrySale(context: SyncContext, saleId: string): void {
   context.store.dispatch(setRejectionCode({ saleId, code: null }));
-  context.events.emit('localDataChanged');
+  context.events.emit('salesChanged');
 }

@@ -22,6 +22,15 @@ it('leaves the bazaar when the membership ends', async () => {
   expect(register.state.syncStatus.notices).toEqual(['membershipEnded']);
 });
 
+it('deletes the catalog of a bazaar that the user was removed from', async () => {
+  const register = await startRegister();
+
+  register.server.setRole(register.bazaar.id, null);
+  await register.waitUntil(() => register.state.session.selectedBazaar === null);
+
+  expect(await register.findItem('0042017')).toBeNull();
+});
+
 it('lets a helper sell after becoming a cashier', async () => {
   const register = await startRegister({ role: 'helper' });
 

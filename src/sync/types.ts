@@ -15,8 +15,9 @@ export type DeviceEvents = {
   requestSettled: boolean;
   /** The payload is the id of the changed bazaar, or `null` when any data can have changed. */
   serverDataChanged: string | null;
-  /** The catalog, the queue or the sale history changed. */
-  localDataChanged: undefined;
+  catalogChanged: undefined;
+  /** The queue or the sale history changed. */
+  salesChanged: undefined;
   resyncStarted: undefined;
   sessionEnded: undefined;
 };

@@ -1,4 +1,4 @@
-import { getStringAsync, setStringAsync } from 'expo-clipboard';
+import { setStringAsync } from 'expo-clipboard';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Linking } from 'react-native';
 
@@ -32,7 +32,6 @@ export function createExpoServices(config: AppConfig): DeviceServices {
     sharing,
     filePicker,
     clipboard: {
-      readText: () => getStringAsync(),
       writeText: async (text): Promise<void> => {
         await setStringAsync(text);
       },
