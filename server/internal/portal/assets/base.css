@@ -109,6 +109,7 @@ h1 {
   font-size: clamp(1.375rem, 6vw, 1.75rem);
   line-height: 1.2;
   letter-spacing: -0.01em;
+  hyphens: auto;
 }
 
 h2,
