@@ -26,7 +26,7 @@ var (
 
 type rowWriter func(tx *database.BazaarTx, writer *spreadsheet.Writer, translator i18n.Translator) error
 
-// ExportVendors returns the vendors as a CSV file that ImportVendors reads.
+// ExportVendors writes the vendors as a CSV file that ImportVendors reads.
 func (s *Service) ExportVendors(ctx context.Context, actor authz.Actor, bazaarID uuid.UUID, output io.Writer) error {
 	writeRows := func(tx *database.BazaarTx, writer *spreadsheet.Writer, translator i18n.Translator) error {
 		vendors, err := tx.ListVendors(ctx, dbgen.ListVendorsParams{BazaarID: bazaarID, RowLimit: maxVendorNumber})
@@ -43,7 +43,7 @@ func (s *Service) ExportVendors(ctx context.Context, actor authz.Actor, bazaarID
 	return s.exportCSV(ctx, actor, bazaarID, authz.ExportCatalog, vendorTitleIDs, writeRows, output)
 }
 
-// ExportItems returns the items, in the order of ListItems, as a CSV file that ImportItems reads.
+// ExportItems writes the items, in the order of ListItems, as a CSV file that ImportItems reads.
 func (s *Service) ExportItems(ctx context.Context, actor authz.Actor, bazaarID uuid.UUID, output io.Writer) error {
 	writeRows := func(tx *database.BazaarTx, writer *spreadsheet.Writer, translator i18n.Translator) error {
 		statusCells := translateStatuses(translator)
@@ -67,12 +67,12 @@ func (s *Service) ExportItems(ctx context.Context, actor authz.Actor, bazaarID u
 	return s.exportCSV(ctx, actor, bazaarID, authz.ExportCatalog, itemTitleIDs, writeRows, output)
 }
 
-// ExportVendorTemplate returns a CSV file with only the header of a vendor list.
+// ExportVendorTemplate writes a CSV file with only the header of a vendor list.
 func (s *Service) ExportVendorTemplate(ctx context.Context, actor authz.Actor, bazaarID uuid.UUID, output io.Writer) error {
 	return s.exportCSV(ctx, actor, bazaarID, authz.EditVendors, vendorTitleIDs, writeNoRows, output)
 }
 
-// ExportItemTemplate returns a CSV file with only the header of an item list. A vendor's template has
+// ExportItemTemplate writes a CSV file with only the header of an item list. A vendor's template has
 // no column for the vendor number.
 func (s *Service) ExportItemTemplate(ctx context.Context, actor authz.Actor, bazaarID uuid.UUID, output io.Writer) error {
 	titleIDs := itemTemplateTitleIDs
@@ -92,12 +92,8 @@ func (s *Service) exportCSV(
 ) error {
 	return s.db.WithBazaarSnapshot(ctx, actor, bazaarID, permission, func(tx *database.BazaarTx) error {
 		translator := i18n.NewTranslator(tx.Bazaar.Locale)
-		titles := make([]string, len(titleIDs))
-		for index, titleID := range titleIDs {
-			titles[index] = translator.Translate("catalog.column."+titleID, nil)
-		}
 		writer := spreadsheet.NewWriter(output, tx.Bazaar.Locale)
-		writer.WriteHeader(titles...)
+		writer.WriteHeader(translator.TranslateAll("catalog.column.", titleIDs)...)
 		return cmp.Or(writeRows(tx, writer, translator), writer.Flush())
 	})
 }

@@ -13,8 +13,8 @@ import (
 	"tagtill/server/internal/database/dbgen"
 )
 
-// MaxBatchSize is the number of items that one call can create.
-const MaxBatchSize = 999
+// maxBatchSize is the number of items that one call can create.
+const maxBatchSize = 999
 
 // NewItem is an item to create.
 type NewItem struct {
@@ -48,9 +48,9 @@ func (s *Service) CreateItem(
 func (s *Service) CreateItems(
 	ctx context.Context, actor authz.Actor, bazaarID uuid.UUID, newItems []NewItem,
 ) (items []Item, isCreated bool, err error) {
-	if len(newItems) > MaxBatchSize {
+	if len(newItems) > maxBatchSize {
 		return nil, false, apperror.Invalid("items", apperror.FieldTooLong,
-			"items must have at most %d elements, received %d", MaxBatchSize, len(newItems))
+			"items must have at most %d elements, received %d", maxBatchSize, len(newItems))
 	}
 	items, isCreated, err = s.createItems(ctx, actor, bazaarID, newItems)
 	itemError, isItemError := errors.AsType[*batchError](err)

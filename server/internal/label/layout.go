@@ -56,8 +56,8 @@ func findLayout(layoutID string) (Layout, error) {
 	return layouts[index], nil
 }
 
-// CountPositions returns the number of labels on one sheet.
-func (l Layout) CountPositions() int {
+// countPositions returns the number of labels on one sheet.
+func (l Layout) countPositions() int {
 	return l.ColumnCount * l.RowCount
 }
 
@@ -65,12 +65,12 @@ func (l Layout) countPages(startIndex, labelCount int) int {
 	if labelCount == 0 {
 		return 0
 	}
-	return (startIndex+labelCount-1)/l.CountPositions() + 1
+	return (startIndex+labelCount-1)/l.countPositions() + 1
 }
 
 // locateLabel returns a label's area on its page. positionIndex counts row by row, across pages.
 func (l Layout) locateLabel(positionIndex int) pdf.Rectangle {
-	indexOnPage := positionIndex % l.CountPositions()
+	indexOnPage := positionIndex % l.countPositions()
 	return pdf.Rectangle{
 		X:      l.Left + float64(indexOnPage%l.ColumnCount)*l.PitchX,
 		Y:      l.Top + float64(indexOnPage/l.ColumnCount)*l.PitchY,

@@ -19,7 +19,7 @@ func renderSheets(bazaar dbgen.Bazaar, layout Layout, items []labelItem, request
 	composer := newComposer(bazaar, layout)
 	for index, item := range items {
 		positionIndex := request.StartIndex + index
-		if index == 0 || positionIndex%layout.CountPositions() == 0 {
+		if index == 0 || positionIndex%layout.countPositions() == 0 {
 			document.AddPage()
 		}
 		drawing, err := composer.composeLabel(item)

@@ -98,7 +98,7 @@ func runForEachLayout(t *testing.T, run func(t *testing.T, layout Layout)) {
 
 func TestEveryLabelOfSheetDecodesToItsCode(t *testing.T) {
 	runForEachLayout(t, func(t *testing.T, layout Layout) {
-		items := buildItems(layout.CountPositions())
+		items := buildItems(layout.countPositions())
 		var expected []string
 		for _, item := range items {
 			expected = append(expected, item.Code)
@@ -132,7 +132,7 @@ func TestContentStaysOnItsLabel(t *testing.T) {
 func TestContentKeepsFiveMillimetersFromPaperEdge(t *testing.T) {
 	runForEachLayout(t, func(t *testing.T, layout Layout) {
 		printableArea := pdf.Rectangle{X: 5, Y: 5, Width: layout.Paper.Width - 10, Height: layout.Paper.Height - 10}
-		for _, area := range []pdf.Rectangle{layout.locateLabel(0), layout.locateLabel(layout.CountPositions() - 1)} {
+		for _, area := range []pdf.Rectangle{layout.locateLabel(0), layout.locateLabel(layout.countPositions() - 1)} {
 			for _, box := range listBoxes(compose(t, swissBazaar, layout, widestItem), layout) {
 				box.X, box.Y = area.X+box.X, area.Y+box.Y
 				assert.True(t, isInside(box, printableArea), box)

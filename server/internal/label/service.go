@@ -20,8 +20,8 @@ import (
 const (
 	// MaxLabelCount is the number of labels that one PDF can hold.
 	MaxLabelCount = 10_000
-	// MaxOffset is the largest printer offset in either direction, in millimeters.
-	MaxOffset = 10
+	// maxOffset is the largest printer offset in either direction, in millimeters.
+	maxOffset = 10
 )
 
 // Service runs the use cases for labels.
@@ -140,17 +140,17 @@ func (r Request) validate() (Layout, error) {
 	if err != nil {
 		return Layout{}, err
 	}
-	if r.StartIndex < 0 || r.StartIndex >= layout.CountPositions() {
+	if r.StartIndex < 0 || r.StartIndex >= layout.countPositions() {
 		return Layout{}, apperror.Invalid("startIndex", apperror.FieldOutOfRange,
-			"startIndex must be between 0 and %d, received %d", layout.CountPositions()-1, r.StartIndex)
+			"startIndex must be between 0 and %d, received %d", layout.countPositions()-1, r.StartIndex)
 	}
 	return layout, cmp.Or(checkOffset("offsetXMm", r.OffsetX), checkOffset("offsetYMm", r.OffsetY))
 }
 
 func checkOffset(field string, offset float64) error {
-	if math.IsNaN(offset) || math.Abs(offset) > MaxOffset {
+	if math.IsNaN(offset) || math.Abs(offset) > maxOffset {
 		return apperror.Invalid(field, apperror.FieldOutOfRange,
-			"%s must be between %d and %d, received %g", field, -MaxOffset, MaxOffset, offset)
+			"%s must be between %d and %d, received %g", field, -maxOffset, maxOffset, offset)
 	}
 	return nil
 }
