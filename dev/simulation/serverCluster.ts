@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
 import { startGoServer, type GoServer } from '../stack/goServer';
-import { createTestDatabase, getTestPostgresAddress, runQuery } from '../stack/postgres';
+import { createTestDatabase, runQuery } from '../stack/postgres';
 import { assertRedisReachable, getTestRedisAddress } from '../stack/redis';
 import { startSmtpSink } from '../stack/smtpSink';
 import { startTcpProxy, type TcpProxy } from './tcpProxy';
@@ -68,7 +68,7 @@ export async function startServerCluster(cleanups: Cleanups): Promise<ServerClus
   }
 
   async function countSales(): Promise<number> {
-    const address = { ...getTestPostgresAddress(), url: database.url };
+    const address = { variableName: 'TEST_DATABASE_URL', url: database.url };
     return Number((await runQuery(address, 'SELECT FROM sales')).rowCount);
   }
 
