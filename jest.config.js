@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const sharedSettings = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
 };
@@ -41,6 +43,9 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
+  // The default is one worker on 2 cores. Each worker needs up to 1.5 GB.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  workerIdleMemoryLimit: '1500MB',
   // The first test of a file also loads and transforms React Native's modules.
   testTimeout: 120_000,
   projects: [

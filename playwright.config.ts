@@ -11,6 +11,7 @@ export default defineConfig<TestOptions>({
   outputDir: path.join(CACHE_DIRECTORY, 'playwright'),
   globalSetup: require.resolve('./e2e/support/globalSetup'),
   reporter: 'list',
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { runCommand, type CommandOptions } from './processes';
 
 /** Keeps Expo's CLI from contacting Expo's servers and from broadcasting on the local network. */
@@ -11,7 +13,14 @@ export async function runExpoExport(
   exportArguments: string[],
   options: CommandOptions,
 ): Promise<void> {
-  const cliArguments = [require.resolve('expo/bin/cli'), 'export', ...exportArguments];
+  // Metro's default is one worker on 2 cores.
+  const workerArguments = ['--max-workers', String(Math.min(availableParallelism(), 4))];
+  const cliArguments = [
+    require.resolve('expo/bin/cli'),
+    'export',
+    ...workerArguments,
+    ...exportArguments,
+  ];
   const environment = { ...EXPO_ENVIRONMENT, ...options.environment };
   await runCommand(process.execPath, cliArguments, { ...options, environment });
 }

@@ -20,7 +20,6 @@ export interface PreviewServer {
 const SOURCE_PATHS = [
   'App.tsx',
   'assets',
-  'babel.config.js',
   'dev/app.json',
   'dev/index.tsx',
   'dev/metro.config.js',
