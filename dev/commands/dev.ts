@@ -1,6 +1,7 @@
 import concurrently from 'concurrently';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
+import { toString as renderQrCode } from 'qrcode';
 
 import { seedDemoData } from '../demo/demoData';
 import { TEST_LOGINS } from '../demo/testLogins';
@@ -46,15 +47,17 @@ function printMail({ recipients, subject, text }: Mail): void {
   console.log(`\nMail to ${recipients.join(', ')}: ${subject}\n${text.replace(/^/gm, '  | ')}\n`);
 }
 
-function printSummary({ host, apiPort, metroPort, previewPort }: Endpoints): void {
+async function printSummary({ host, apiPort, metroPort, previewPort }: Endpoints): Promise<void> {
+  const phoneUrl = `exp://${host}:${metroPort}`;
   const logins = Object.entries(TEST_LOGINS).map(
     ([role, { email, password }]) => `  ${role.padEnd(17)}${email.padEnd(25)}${password}`,
   );
   console.log(`
+${await renderQrCode(phoneUrl, { type: 'terminal', small: true })}
 Tagtill is running. Mail is printed here. Press Ctrl+C to stop.
 
   Browser preview  http://localhost:${previewPort}
-  Phone (Expo Go)  exp://${host}:${metroPort}
+  Phone (Expo Go)  ${phoneUrl}, or scan the code above
   Server           http://${host}:${apiPort}
 
 Test logins
@@ -76,8 +79,6 @@ function runBundlers({ host, apiPort, metroPort, previewPort }: Endpoints): Prom
   const phoneBundler = {
     name: 'phone',
     command: `expo start --port ${metroPort} ${host === 'localhost' ? '--localhost' : '--lan'}`,
-    // Expo shows its QR code and key commands only if it has the terminal.
-    raw: true,
     env: {
       ...EXPO_ENVIRONMENT,
       EXPO_PUBLIC_API_URL: `http://${host}:${apiPort}`,
@@ -133,8 +134,8 @@ async function runDevelopmentStack(): Promise<void> {
     seedEmptyDatabase(postgres, server.url),
     waitUntilReady(`http://localhost:${metroPort}/status`),
     waitUntilReady(`http://localhost:${previewPort}/status`),
-  ]).then(() => {
-    printSummary(endpoints);
+  ]).then(async () => {
+    await printSummary(endpoints);
     // The mail before this point is the demo data's invitations, which are already accepted.
     smtpSink.events.on('mail', printMail);
   });
