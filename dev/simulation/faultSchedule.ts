@@ -26,17 +26,17 @@ function createPhoneFaults(
 ): Record<string, FaultSwitch> {
   const clockSkewMs = random.drawInteger(-MAX_CLOCK_SKEW_MS, MAX_CLOCK_SKEW_MS);
   return {
-    offlinePeriod: (isActive) => {
+    offlinePeriod: (isActive): void => {
       phone.setOffline(isActive);
     },
     restart: (isActive) => isActive && phone.restartApp(),
-    clockSkew: (isActive) => {
+    clockSkew: (isActive): void => {
       phone.clockSkewMs = isActive ? clockSkewMs : 0;
     },
-    storageOutage: (isActive) => {
+    storageOutage: (isActive): void => {
       phone.isStorageFailing = isActive;
     },
-    closedRegister: (isActive) => {
+    closedRegister: (isActive): Promise<unknown> => {
       const { closeRegister, reopenRegister } = createRegisterActions(phone.device, phone.bazaarId);
       // Both reject during a storage outage, and take effect regardless.
       return Promise.allSettled([isActive ? closeRegister(null) : reopenRegister()]);
@@ -69,7 +69,7 @@ function scheduleBackup(context: SimulationContext, roundCount: number): Schedul
   return [
     {
       round: roundCount * 0.4,
-      runAction: () => {
+      runAction: (): void => {
         backup = cluster.dumpDatabase();
       },
     },

@@ -75,7 +75,7 @@ export async function startLoadBalancer(options: LoadBalancerOptions): Promise<L
 
   return {
     url: `http://${LOOPBACK_HOST}:${await listenOnLoopback(server)}`,
-    stop: async () => {
+    stop: async (): Promise<void> => {
       agent.destroy();
       server.close().closeAllConnections();
       await once(server, 'close');

@@ -28,8 +28,7 @@ export function pickFile(): Promise<PickedFile | null> {
           ? {
               name: file.name,
               sizeBytes: file.size,
-              readBytes: async (): Promise<Uint8Array> =>
-                new Uint8Array(await file.arrayBuffer()),
+              readBytes: async (): Promise<Uint8Array> => new Uint8Array(await file.arrayBuffer()),
             }
           : null,
       );
