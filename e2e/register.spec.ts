@@ -220,6 +220,7 @@ test('resolving a double sale from two devices keeps the other vendor’s line',
   await expect.poll(() => fetchItemStatus(bazaar, '0042017')).toBe('sold');
   await scanCode(gym.page, '0042017');
   await scanCode(gym.page, '0009001');
+  await expect(getCartTotal(gym.page)).toHaveText('2 items€24.50');
   await payExact(gym.page);
   await gym.setOffline(false);
   await expect(getVisibleText(gym.page, /^Conflict$/)).toBeVisible();

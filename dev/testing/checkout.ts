@@ -53,7 +53,7 @@ export async function renderWithCatalog(
 
 export function renderRegister(
   server: MemoryServer,
-  bazaar: Bazaar = seedCatalog(server).bazaar,
+  bazaar = seedCatalog(server).bazaar,
   services?: FakeServices,
 ): Promise<FakeServices> {
   return renderWithCatalog(server, bazaar, 'Register', services);

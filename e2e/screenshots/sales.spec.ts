@@ -85,7 +85,7 @@ test('conflicts', async ({ createSample, openDevice, captureScreen, t }) => {
   const { page } = device;
 
   await device.refuseRequests(/\/conflicts$/);
-  await clickButton(page, new RegExp(t('dashboard:conflicts.title', { count: 4 })));
+  await clickButton(page, new RegExp(t('settlement:checks.conflicts', { count: 4 })));
   await page.getByText(t('states.error.title')).waitFor();
   await captureScreen(device, 'conflicts-error');
   await device.restoreRequests();
@@ -96,6 +96,8 @@ test('conflicts', async ({ createSample, openDevice, captureScreen, t }) => {
   await clickButton(page, t('conflicts:correctLine', { title: soldItems[0].description }));
   await clickButton(page, t('sales:correction.item'));
   await pressKeys(page, '42/3', t);
+  await page.getByText('0042003').waitFor();
+  await captureScreen(device, 'conflict-other-item');
   await clickButton(page, t('sales:correction.useItem'));
   await page.getByText(t('conflicts:instead')).waitFor();
   await captureScreen(device, 'conflict-corrected');

@@ -1,13 +1,12 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
 
 import { i18n } from '../../src/i18n';
 import type { Device } from './Device';
 
-const english = i18n.getFixedT('en');
+const english = i18n.getFixedT('en', ['common', 'dashboard', 'register'] as const);
 
 /** Goes from the dashboard to a register that has its catalog and may sell. */
-export async function openRegister(device: Device, t: TFunction = english): Promise<Device> {
+export async function openRegister(device: Device, t = english): Promise<Device> {
   await expect(device.page.getByText(t('dashboard:readiness.ready.title'))).toBeVisible();
   await device.openDestination('Register');
   return device;
@@ -19,13 +18,13 @@ export async function clickButton(page: Page, name: string | RegExp): Promise<vo
 }
 
 /** Types as a laser scanner does: into whatever has the focus, with no tap before it. */
-export async function scanCode(page: Page, code: string, t: TFunction = english): Promise<void> {
+export async function scanCode(page: Page, code: string, t = english): Promise<void> {
   await expect(page.getByLabel(t('register:scanner.input'))).toBeFocused();
   await page.keyboard.type(`${code}\n`);
 }
 
 /** Presses keys of the in-app keypad. */
-export async function pressKeys(page: Page, keys: string, t: TFunction = english): Promise<void> {
+export async function pressKeys(page: Page, keys: string, t = english): Promise<void> {
   const labels: Partial<Record<string, string>> = {
     '.': t('keypad.decimal'),
     '/': t('keypad.slash'),
@@ -36,7 +35,7 @@ export async function pressKeys(page: Page, keys: string, t: TFunction = english
 }
 
 /** Completes the sale with three taps, and ends on the receipt. */
-export async function payExact(page: Page, t: TFunction = english): Promise<void> {
+export async function payExact(page: Page, t = english): Promise<void> {
   await clickButton(page, t('register:payCash'));
   await page.getByRole('radio', { name: t('register:payment.exact') }).click();
   await clickButton(page, t('register:payment.complete'));

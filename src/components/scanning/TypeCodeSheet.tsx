@@ -39,7 +39,8 @@ export function TypeCodeSheet({ onClose, ...formProps }: TypeCodeSheetProps): Re
     <Sheet
       isOpen
       title={t('typeCode.title')}
-      onOpened={() => inputRef.current?.focus()}
+      // The sheet's last position is drawn one frame later. An earlier focus would scroll it.
+      onOpened={() => requestAnimationFrame(() => inputRef.current?.focus())}
       onClose={onClose}
     >
       <TypeCodeForm inputRef={inputRef} {...formProps} />
