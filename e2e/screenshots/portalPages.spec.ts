@@ -44,11 +44,11 @@ interface PortalFixtures {
 }
 
 const test = baseTest.extend<PortalFixtures>({
-  content: ({ language }, use) => use(CONTENT_BY_LANGUAGE[language]),
+  content: ({ language }, provide) => provide(CONTENT_BY_LANGUAGE[language]),
 
-  settings: ({ content }, use) => {
+  settings: ({ content }, provide) => {
     const saleDay = startOfHour(addDays(new Date(), 14));
-    return use({
+    return provide({
       name: content.bazaarName,
       vendorNotes: content.notes,
       startsAt: setHours(saleDay, 9).toISOString(),
@@ -62,8 +62,8 @@ const test = baseTest.extend<PortalFixtures>({
     });
   },
 
-  capturePage: ({ page, viewport, captureScreen }, use) =>
-    use(async (name) => {
+  capturePage: ({ page, viewport, captureScreen }, provide) =>
+    provide(async (name) => {
       await page.setViewportSize(LAPTOP_VIEWPORT);
       await captureScreen(page, `${name}-laptop`);
       await page.setViewportSize(viewport ?? LAPTOP_VIEWPORT);

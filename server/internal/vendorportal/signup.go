@@ -1,6 +1,7 @@
 package vendorportal
 
 import (
+	"cmp"
 	"context"
 	"crypto/rand"
 	"crypto/sha256"
@@ -143,15 +144,16 @@ func checkAdmission(ctx context.Context, queries *dbgen.Queries, bazaar dbgen.Ba
 	if !isSignUpEnabled(bazaar) {
 		return Admission{}, errUnknownLink
 	}
-	admission := Admission{Bazaar: bazaar, Refusal: catalog.CheckItemEntry(bazaar, authz.NewVendorActor(bazaar.ID, uuid.New()))}
-	if admission.Refusal != nil || bazaar.MaxVendorCount == nil {
-		return admission, nil
-	}
 	vendorCount, err := queries.CountMatchingVendors(ctx, dbgen.CountMatchingVendorsParams{BazaarID: bazaar.ID})
-	if vendorCount >= *bazaar.MaxVendorCount {
-		admission.Refusal = apperror.Conflict(apperror.CodeVendorLimitReached, "maxVendorCount of %d is reached", *bazaar.MaxVendorCount)
+	newVendor := authz.NewVendorActor(bazaar.ID, uuid.New())
+	return Admission{Bazaar: bazaar, Refusal: cmp.Or(catalog.CheckItemEntry(bazaar, newVendor), checkVendorLimit(bazaar, vendorCount))}, err
+}
+
+func checkVendorLimit(bazaar dbgen.Bazaar, vendorCount int) error {
+	if limit := bazaar.MaxVendorCount; limit != nil && vendorCount >= *limit {
+		return apperror.Conflict(apperror.CodeVendorLimitReached, "maxVendorCount of %d is reached", *limit)
 	}
-	return admission, err
+	return nil
 }
 
 func hashToken(token string) []byte {
