@@ -50,17 +50,13 @@ export function AuditLogScreen(): ReactElement {
       subtitle={bazaar.name}
       query={query}
       items={query.data?.data}
-      renderItem={(event) => {
-        const { amountCents } = event.details;
-        return (
-          <Row
-            {...tileByAction[event.action]}
-            title={getAuditEventTitle(event)}
-            caption={getAuditEventCaption(event, formatter)}
-            amount={amountCents ? formatter.formatAmount(amountCents) : undefined}
-          />
-        );
-      }}
+      renderItem={(event) => (
+        <Row
+          {...tileByAction[event.action]}
+          title={getAuditEventTitle(event)}
+          caption={getAuditEventCaption(event, formatter)}
+        />
+      )}
       emptyState={{ icon: ScrollText, title: t('empty.title'), message: t('empty.message') }}
     />
   );

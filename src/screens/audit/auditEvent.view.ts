@@ -37,12 +37,20 @@ export function getAuditEventTitle({ action, details }: AuditEvent): string {
 
 /** The first line names the record and the change; the second names the time and the user. */
 export function getAuditEventCaption(event: AuditEvent, formatter: Formatter): string {
-  const { vendorNumber, deviceName, memberName, previousValue, newValue } = event.details;
+  const {
+    vendorNumber,
+    deviceName,
+    memberName,
+    amountCents = 0,
+    previousValue,
+    newValue,
+  } = event.details;
   const hasChangedValue = event.action === 'fee_changed' || event.action === 'role_changed';
   const subject = joinCaption(
     vendorNumber !== undefined && i18n.t('audit:vendor', { number: vendorNumber }),
     deviceName,
     memberName,
+    amountCents !== 0 && formatter.formatAmount(amountCents),
     hasChangedValue &&
       [previousValue, newValue]
         .map((value) => formatChangedValue(event, value, formatter))

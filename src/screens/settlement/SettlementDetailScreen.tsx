@@ -22,7 +22,9 @@ export function SettlementDetailScreen({
   const isServerUnreachable = useIsServerUnreachable(query.error);
   const outputSlip = useOutputSlip();
   const settlement = query.data;
-  const title = settlement ? getPayeeName(settlement) : t('common:destinations.Settlement');
+  const title = settlement
+    ? t('detail.vendor', { number: settlement.vendorNumber })
+    : t('common:destinations.Settlement');
 
   if (isServerUnreachable) {
     return (
@@ -49,7 +51,7 @@ export function SettlementDetailScreen({
     <ListScreen
       layout="stack"
       title={title}
-      subtitle={settlement ? t('detail.vendor', { number: settlement.vendorNumber }) : null}
+      subtitle={settlement ? getPayeeName(settlement) : null}
       actions={
         settlement && (
           <>
