@@ -14,7 +14,7 @@ interface Steps {
 
 export const test = screenshotTest.extend<{ createSteps: (device: Device) => Steps }>({
   createSteps: ({ captureScreen, t }, use) =>
-    use((device) => {
+    use((device): Steps => {
       const { page } = device;
       return {
         pressButton: (name) => page.getByRole('button', { name }).last().click(),
