@@ -1,6 +1,7 @@
 import {
   cleanupAsync,
   fireEvent,
+  fireEventAsync,
   render,
   screen,
   userEvent,
@@ -70,16 +71,18 @@ export async function renderApp(
 export async function openDestination(name: string): Promise<void> {
   const moreTab = await screen.findByRole('tab', { name: 'More' });
   const tab = screen.queryByRole('tab', { name });
-  fireEvent.press(tab ?? moreTab);
+  await fireEventAsync.press(tab ?? moreTab);
   if (!tab) {
-    fireEvent.press(within(await screen.findByLabelText('More')).getByRole('button', { name }));
+    await fireEventAsync.press(
+      within(await screen.findByLabelText('More')).getByRole('button', { name }),
+    );
   }
 }
 
 /** Presses the topmost enabled button of that name, so a dialog's wins over its screen's. */
 export async function pressButton(name: string | RegExp): Promise<void> {
   const buttons = await screen.findAllByRole('button', { name, disabled: false });
-  fireEvent.press(buttons[buttons.length - 1]);
+  await fireEventAsync.press(buttons[buttons.length - 1]);
 }
 
 export async function fillField(label: string, text: string): Promise<void> {

@@ -48,6 +48,7 @@ export function SwitchRow({
         )}
       </Pressable>
       <Switch
+        accessible
         aria-label={label}
         value={value}
         onValueChange={onChange}

@@ -91,7 +91,8 @@ describe('Copy bazaar', () => {
     await openCopyForm({ type: 'second_hand_shop', status: 'closed' });
 
     fireEvent(screen.getByRole('switch', { name: 'Vendors' }), 'valueChange', false);
+    await pressButton('Create bazaar');
 
-    expect(screen.getByRole('switch', { name: 'Unsold items' })).not.toBeChecked();
+    expect(await findCopyRequest()).toMatchObject({ includeUnsoldItems: false });
   });
 });
