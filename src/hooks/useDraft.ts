@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useDevice } from '../context/DeviceContext';
 import { setDraft } from '../storage/draftsSlice';
+import { selectDraftJson } from '../storage/selectors';
 import { useAppSelector } from './useAppSelector';
 
 interface DraftControl<Value> {
@@ -16,26 +17,34 @@ function parseDraft(json: string | undefined): unknown {
   return json === undefined ? undefined : JSON.parse(json);
 }
 
-/** Stores unsent form input as JSON. It outlasts a restart and an expired session. */
+/** Stores the user's unsent form input as JSON. It outlasts a restart and signing out. */
 export function useDraft<Value>(key: string): DraftControl<Value> {
   const { store } = useDevice();
-  const json = useAppSelector((state) => state.drafts.jsonByKey[key]);
+  const json = useAppSelector((state) => selectDraftJson(state, key));
+  const userId = useAppSelector((state) => state.session.user?.id);
   const draft = useMemo(() => parseDraft(json) as Value | undefined, [json]);
 
   const actions = useMemo((): Omit<DraftControl<Value>, 'draft'> => {
+    function storeJson(changedJson: string | undefined): void {
+      if (userId) {
+        store.dispatch(setDraft({ userId, key, json: changedJson }));
+      }
+    }
     function saveDraft(value: Value): void {
-      store.dispatch(setDraft({ key, json: JSON.stringify(value) }));
+      storeJson(JSON.stringify(value));
     }
     return {
       saveDraft,
       updateDraft: (update): void => {
-        saveDraft(update(parseDraft(store.getState().drafts.jsonByKey[key]) as Value | undefined));
+        saveDraft(
+          update(parseDraft(userId && store.getState().drafts[userId]?.[key]) as Value | undefined),
+        );
       },
       clearDraft: (): void => {
-        store.dispatch(setDraft({ key, json: undefined }));
+        storeJson(undefined);
       },
     };
-  }, [store, key]);
+  }, [store, userId, key]);
 
   return { draft, ...actions };
 }

@@ -8,7 +8,7 @@ import type { RecordedSale } from './types';
 export const startSession = createAction<User>('startSession');
 /** Stops the registers while the session can still report that to the server. */
 export const beginSignOut = createAction('beginSignOut');
-export const endSession = createAction<'signedOut' | 'expired'>('endSession');
+export const endSession = createAction('endSession');
 
 /** Moves the cart into the queue. The sale is not uploaded before `confirmSale`. */
 export const recordSale = createAction<RecordedSale>('recordSale');

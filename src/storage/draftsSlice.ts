@@ -1,31 +1,23 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { endSession, startSession } from './actions';
+/** JSON texts by user id, then by key. They outlast a session, and no other user sees them. */
+type DraftsState = Partial<Record<string, Partial<Record<string, string>>>>;
 
-interface DraftsState {
-  /** Drafts outlast an expired session, for this user only. */
-  ownerId: string | null;
-  jsonByKey: Partial<Record<string, string>>;
+interface DraftChange {
+  userId: string;
+  key: string;
+  json: string | undefined;
 }
 
-const initialState: DraftsState = { ownerId: null, jsonByKey: {} };
+const initialState: DraftsState = {};
 
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState,
   reducers: {
-    setDraft(state, { payload }: PayloadAction<{ key: string; json: string | undefined }>) {
-      state.jsonByKey[payload.key] = payload.json;
+    setDraft(state, { payload: { userId, key, json } }: PayloadAction<DraftChange>) {
+      state[userId] = { ...state[userId], [key]: json };
     },
-  },
-  extraReducers: (builder) => {
-    builder
-      .addCase(startSession, (state, { payload: user }) =>
-        state.ownerId === user.id ? state : { ownerId: user.id, jsonByKey: {} },
-      )
-      .addCase(endSession, (state, { payload: cause }) =>
-        cause === 'signedOut' ? initialState : state,
-      );
   },
 });
 

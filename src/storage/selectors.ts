@@ -40,6 +40,10 @@ export function selectQueueStatus(state: RootState): QueueStatus {
   };
 }
 
+export function selectDraftJson({ session, drafts }: RootState, key: string): string | undefined {
+  return session.user ? drafts[session.user.id]?.[key] : undefined;
+}
+
 export function selectRegisterName(state: RootState, suggestedName: string): string {
   const chosenName = state.settings.registerName?.trim() ?? '';
   return chosenName === '' ? suggestedName : chosenName;

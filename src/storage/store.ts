@@ -35,7 +35,7 @@ export type RootState = ReturnType<typeof rootReducer>;
  * Each write serializes the whole queue, so writing after every upload of a long queue would take
  * quadratic time. A sale whose removal was not written yet is only uploaded again.
  */
-const QUEUE_WRITE_INTERVAL_MS = 500;
+const QUEUE_WRITE_INTERVAL_MS = 200;
 /** A change to one of these is written at once, together with the queue. */
 const UNTHROTTLED_SLICES = ['session', 'settings', 'drafts', 'carts', 'registers'] as const;
 

@@ -1,5 +1,6 @@
 import { setUpTestRegisters } from '../../dev/testing/testRegister';
 import { setDraft } from '../storage/draftsSlice';
+import { selectDraftJson } from '../storage/selectors';
 import { selectBazaar } from './bazaarRefresh';
 
 const startRegister = setUpTestRegisters();
@@ -67,23 +68,28 @@ describe('a 401', () => {
 
     expect(register.state.syncStatus.notices).toEqual(['sessionExpired']);
   });
-
-  it.each([
-    ['the same user', 'user1@example.com', { support: '"text"' }],
-    ['no other user', 'other@example.com', {}],
-  ])('keeps the drafts for %s', async (_name, email, expected) => {
-    const register = await startRegister();
-    register.server.seedUser({ email: 'other@example.com' });
-    register.device.store.dispatch(setDraft({ key: 'support', json: '"text"' }));
-
-    await expireSession(register);
-    await register.signIn(email);
-
-    expect(register.state.drafts.jsonByKey).toEqual(expected);
-  });
 });
 
 describe('signing out', () => {
+  it.each([
+    ['the same user', 'user1@example.com', '"text"'],
+    ['no other user', 'other@example.com', undefined],
+  ])('keeps the drafts for %s', async (_name, email, expected) => {
+    const register = await startRegister();
+    const { server, device } = register;
+    server.seedUser({ email: 'other@example.com' });
+    device.store.dispatch(
+      setDraft({ userId: server.seedUser().user.id, key: 'support', json: '"text"' }),
+    );
+
+    await device.session.signOut();
+    await register.signIn('other@example.com');
+    await device.session.signOut();
+    await register.signIn(email);
+
+    expect(selectDraftJson(register.state, 'support')).toBe(expected);
+  });
+
   it('tells the server that the register stopped selling', async () => {
     const register = await startRegister();
 

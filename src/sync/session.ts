@@ -42,9 +42,9 @@ export async function restoreSession(
     store.dispatch(startSession(session.user));
   }
 
-  async function closeSession(cause: 'signedOut' | 'expired'): Promise<void> {
+  async function closeSession(): Promise<void> {
     token = null;
-    store.dispatch(endSession(cause));
+    store.dispatch(endSession());
     events.emit('sessionEnded');
     errorReporter.setUserId(null);
     try {
@@ -62,7 +62,7 @@ export async function restoreSession(
     store.dispatch(beginSignOut());
     await waitForRequest(sendDueHeartbeats(context));
     await waitForRequest(logOut({ client }));
-    await closeSession('signedOut');
+    await closeSession();
   }
 
   /** Resolves when `request` settles in either way, or after `SIGN_OUT_TIMEOUT_MS`. */
@@ -77,7 +77,7 @@ export async function restoreSession(
   }
 
   if (storedUser && token === null) {
-    await closeSession('expired');
+    await closeSession();
   }
   errorReporter.setUserId(store.getState().session.user?.id ?? null);
 
@@ -88,7 +88,7 @@ export async function restoreSession(
     signOut,
     expireSession: (): void => {
       if (!store.getState().syncStatus.isSigningOut) {
-        void closeSession('expired');
+        void closeSession();
         store.dispatch(addNotice('sessionExpired'));
       }
     },
