@@ -19,7 +19,7 @@ export interface DeviceState {
 export async function createStorageState(
   { previewUrl, apiUrl }: { previewUrl: string; apiUrl: string },
   state: DeviceState,
-): Promise<BrowserContextOptions['storageState']> {
+): Promise<NonNullable<BrowserContextOptions['storageState']>> {
   const { bazaar, account = bazaar?.organizer, settings } = state;
   const keyValueStorage = createFakeStorage();
   await keyValueStorage.setItem('preview.apiUrl', apiUrl);
