@@ -1,7 +1,7 @@
 import type { FakeClock } from '../testing/fakeClock';
 import { waitUntil } from '../testing/waitUntil';
 
-const TIME_STEP_MS = 100;
+export const TIME_STEP_MS = 100;
 const TIMEOUT_MS = 600_000;
 
 /** Advances the app's time in steps, so that its retries run, until `condition` is truthy. */

@@ -10,11 +10,13 @@ import {
 } from '../../src/api/generated';
 import { fetchAllPages, MAX_PAGE_SIZE } from '../../src/api/pagination';
 import type { BazaarFixture } from '../fixtures/BazaarFixture';
-import { waitUntil } from '../testing/waitUntil';
-import { advanceUntil } from './advanceUntil';
+import { pollCondition, waitUntil } from '../testing/waitUntil';
+import { advanceUntil, TIME_STEP_MS } from './advanceUntil';
 import { countFault } from './faultCounts';
 import type { SimulatedPhone } from './SimulatedPhone';
 import type { SimulationContext } from './types';
+
+const MAX_ATTEMPT_INTERVAL_MS = 1000;
 
 /** A server's pool can still hold connections that an outage broke. */
 export function repeatUntilAnswered(sendRequest: () => Promise<unknown>): Promise<void> {
@@ -84,10 +86,17 @@ export async function settleBazaar(
 ): Promise<void> {
   const waitingPhones = [...offlinePhones];
 
+  /** Advances the time only while no upload is in flight, which saves refreshes. */
+  function advanceStalledUploads(): boolean {
+    const onlinePhones = context.phones.filter((phone) => !waitingPhones.includes(phone));
+    if (onlinePhones.every((phone) => phone.isUploadStalled || phone.state.queue.length === 0)) {
+      context.clock.advanceTime(TIME_STEP_MS);
+    }
+    return onlinePhones.every((phone) => phone.isSyncComplete);
+  }
+
   async function trySettling(): Promise<boolean> {
-    const areOthersSynced = context.phones.every(
-      (phone) => waitingPhones.includes(phone) || phone.isSyncComplete,
-    );
+    const areOthersSynced = await pollCondition(advanceStalledUploads, MAX_ATTEMPT_INTERVAL_MS);
     await resolveConflicts(context);
     const isFinal = await tryFinalizing(context.bazaar);
     if (areOthersSynced && !isFinal) {
