@@ -3,10 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { listItems } from '../src/api/generated';
 import { expect, test } from './support/fixtures';
 
-test('acceptance check 2: the first two vendors receive the numbers 1 and 2', async ({
-  createBazaar,
-  openDevice,
-}) => {
+test('the first two vendors receive the numbers 1 and 2', async ({ createBazaar, openDevice }) => {
   const device = await openDevice({ bazaar: await createBazaar() });
   const { page } = device;
   await device.openDestination('Vendors');
@@ -23,7 +20,7 @@ test('acceptance check 2: the first two vendors receive the numbers 1 and 2', as
   await expect(page.getByRole('button', { name: /^2 Jonas Weber/ })).toBeVisible();
 });
 
-test('acceptance check 3: the 17th item of vendor 42 is registered as 0042017', async ({
+test('the 17th item of vendor 42 is registered as 0042017', async ({
   createBazaar,
   openDevice,
 }) => {
@@ -66,7 +63,7 @@ test('batch entry needs only the keyboard', async ({ createBazaar, openDevice })
   await expect(page.getByRole('button', { name: /^Scarf 0001002 €2.50/ })).toBeVisible();
 });
 
-test('acceptance check 4: printing gives one label per item, and labels the items', async ({
+test('printing gives one label per item, and labels the items', async ({
   createBazaar,
   openDevice,
 }) => {

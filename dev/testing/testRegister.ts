@@ -21,7 +21,7 @@ const SHORT_TIMER_DELAY_MS = 1000;
 export const POLL_DELAY_MS = 30_000;
 
 /** A device without screens on an in-memory server, in a bazaar with items 0042017 and 0042018. */
-export class TestRegister {
+class TestRegister {
   readonly clock = createFakeClock();
   readonly services: FakeSyncServices;
   readonly bazaar: Bazaar;

@@ -20,7 +20,7 @@ export const test = screenshotTest.extend<{ createSteps: (device: Device) => Ste
         pressButton: (name) => page.getByRole('button', { name }).last().click(),
         pressRadio: (name) => page.getByRole('radio', { name }).first().click(),
         fillField: (name, text) => page.getByRole('textbox', { name, exact: true }).fill(text),
-        captureState: async (name, text) => {
+        captureState: async (name, text): Promise<void> => {
           await page.getByText(text).filter({ visible: true }).first().waitFor();
           await captureScreen(device, name);
         },

@@ -7,8 +7,6 @@ import type { BazaarStatus, BazaarUpdate } from '../../src/api/generated';
 import { test as baseTest } from './fixtures';
 import { captureBothThemes } from './screenCapture';
 
-export { expect } from './fixtures';
-
 interface ScreenshotFixtures {
   /** Writes `screenshots/<scenario file>/<name>.<language>-<theme>.png`. */
   captureScreen: typeof captureBothThemes;

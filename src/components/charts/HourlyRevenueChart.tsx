@@ -1,3 +1,5 @@
+/* eslint-disable @typescript-eslint/no-deprecated -- react-native-svg deprecates `x` and `y` as
+   transforms. Here they are the SVG geometry attributes, which alone accept percentages. */
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Rect, Text } from 'react-native-svg';

@@ -71,6 +71,8 @@ describe('the cart', () => {
 
     it('renders only the new line and the one that leaves the top card', async () => {
       const { jacket } = await renderFullCart();
+      // FlashList mounts the rows below the viewport, down to this one, in a later frame.
+      await screen.findByLabelText('Remove Item 179');
       const captionSpy = jest.spyOn(lineView, 'getLineCaption');
 
       await addItem(jacket);

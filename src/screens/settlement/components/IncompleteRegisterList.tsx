@@ -22,7 +22,7 @@ export function IncompleteRegisterList({
   const { t } = useTranslation('settlement');
   const { formatAmount, formatDateTime } = useFormatter();
   const incompleteRegisters = registers.filter((register) => !register.isSyncComplete);
-  const [firstRegister] = incompleteRegisters;
+  const firstRegister = incompleteRegisters.at(0);
   if (!firstRegister) {
     return null;
   }

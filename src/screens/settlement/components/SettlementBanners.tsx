@@ -37,8 +37,8 @@ export function SettlementBanners({ list }: { list: SettlementList }): ReactElem
   const { formatAmount } = useFormatter();
   const { data: registers = [] } = useRegisterList();
   const incompleteRegisters = registers.filter((register) => !register.isSyncComplete);
-  const [incompleteRegister] = incompleteRegisters;
-  const [placeholderVendor] = list.placeholderVendors;
+  const incompleteRegister = incompleteRegisters.at(0);
+  const placeholderVendor = list.placeholderVendors.at(0);
   const latePayoutCents = status === 'settled' ? getLatePayoutCents(list.totals) : 0;
 
   return (
