@@ -73,7 +73,7 @@ func (s *Service) RestoreItem(ctx context.Context, actor authz.Actor, bazaarID, 
 			row.Status = dbgen.ItemStatusLabeled
 		}
 		vendorNumber, _, _ := ParseCode(row.Code)
-		return checkItemLimit(tx.Bazaar, vendorNumber, countsByVendor[row.VendorID].countActive())
+		return checkItemLimit(tx.Bazaar, vendorNumber, countsByVendor[row.VendorID].CountActive())
 	})
 }
 

@@ -14,8 +14,8 @@ type ItemCounts struct {
 	Registered, Labeled, Sold, Withdrawn int
 }
 
-// countActive returns the number of items that count towards maxItemsPerVendor.
-func (c ItemCounts) countActive() int {
+// CountActive returns the number of items that count towards maxItemsPerVendor.
+func (c ItemCounts) CountActive() int {
 	return c.Registered + c.Labeled + c.Sold
 }
 

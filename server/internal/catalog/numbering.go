@@ -99,7 +99,7 @@ func loadItemNumberings(
 	for _, vendor := range vendors {
 		if isVendorVisible(tx.Access, vendor) {
 			numberings[vendor.ID] = &itemNumbering{
-				bazaar: &tx.Bazaar, vendor: vendor, activeCount: countsByVendor[vendor.ID].countActive(),
+				bazaar: &tx.Bazaar, vendor: vendor, activeCount: countsByVendor[vendor.ID].CountActive(),
 			}
 		}
 	}
