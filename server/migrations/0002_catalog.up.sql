@@ -79,7 +79,7 @@ CREATE TABLE items (
   updated_at       timestamptz NOT NULL DEFAULT now(),
   UNIQUE (vendor_id, item_no)
 );
-CREATE INDEX ON items (bazaar_id, sequence);
+CREATE INDEX ON items (bazaar_id, status, sequence);
 CREATE INDEX ON items (bazaar_id, version, id);
 
 -- request_hash tells the retry of an import from another import with the same id.

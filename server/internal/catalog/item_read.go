@@ -89,6 +89,8 @@ func queryItems(
 	}
 	after := ItemKey{Sequence: math.MaxInt}
 	assignIfPresent(&after, request.After)
+	// Withdrawn items are rare, so one pass finds them sooner than reading each vendor's items.
+	isWithdrawnFilter := filter.Status != nil && *filter.Status == dbgen.ItemStatusWithdrawn
 
 	switch {
 	case vendor != nil || filter.Code != "":
@@ -100,7 +102,7 @@ func queryItems(
 			BazaarID: bazaar.ID, VendorNumber: vendorNumber, Code: filter.Code, Status: filter.Status, Search: search, SearchCode: searchCode,
 			IsCodeOrder: bazaar.PreSorted, AfterCode: after.Code, BeforeSequence: after.Sequence, RowLimit: request.RowLimit(),
 		})
-	case search != "" || filter.Status != nil && *filter.Status == dbgen.ItemStatusWithdrawn:
+	case search != "" || bazaar.PreSorted && isWithdrawnFilter:
 		return queries.SearchItems(ctx, dbgen.SearchItemsParams{
 			BazaarID: bazaar.ID, Status: filter.Status, Search: search, SearchCode: searchCode,
 			IsCodeOrder: bazaar.PreSorted, AfterCode: after.Code, BeforeSequence: after.Sequence, RowLimit: request.RowLimit(),

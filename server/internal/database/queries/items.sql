@@ -5,11 +5,16 @@
 SELECT * FROM items WHERE id = ANY(@ids::uuid[]);
 
 -- name: ListNewestItems :many
--- coalesce hides status from the planner, which sorts all items if its statistics lack that status.
-SELECT * FROM items
-WHERE bazaar_id = @bazaar_id AND sequence < @before_sequence AND deleted_at IS NULL
-  AND coalesce(status = sqlc.narg(status)::item_status, true)
-ORDER BY sequence DESC
+-- Merges one index range per status, so that a page of a rare status reads no other item.
+SELECT items.* FROM unnest(enum_range(NULL::item_status)) AS statuses (value), LATERAL (
+  SELECT * FROM items
+  WHERE items.bazaar_id = @bazaar_id AND items.status = statuses.value
+    AND items.sequence < @before_sequence AND items.deleted_at IS NULL
+  ORDER BY items.sequence DESC
+  LIMIT @row_limit::integer
+) AS items
+WHERE coalesce(statuses.value = sqlc.narg(status)::item_status, true)
+ORDER BY items.sequence DESC
 LIMIT @row_limit::integer;
 
 -- name: ListItemsInCodeOrder :many
