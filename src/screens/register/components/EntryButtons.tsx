@@ -3,7 +3,7 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,7 +20,11 @@ interface EntryButtonsProps {
   cartInput: CartInput;
 }
 
-export function EntryButtons({ reader, cartInput }: EntryButtonsProps): ReactElement {
+/** Memoized, because its parent renders on every scan. */
+export const EntryButtons = memo(function EntryButtons({
+  reader,
+  cartInput,
+}: EntryButtonsProps): ReactElement {
   const { t } = useTranslation('register');
   const styles = useStyles();
   const navigation = useNavigation();
@@ -59,7 +63,7 @@ export function EntryButtons({ reader, cartInput }: EntryButtonsProps): ReactEle
       )}
     </>
   );
-}
+});
 
 const useStyles = createStylesHook(({ spacing }) => ({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
