@@ -66,6 +66,10 @@ test('all sales and registers', async ({ createSample, openDevice, captureScreen
   await clickButton(page, /Aula/);
   await page.getByText(t('registers:cash.difference')).scrollIntoViewIfNeeded();
   await captureScreen(device, 'registers');
+
+  await device.setOffline(true);
+  await getVisibleText(page, t('states.offline.title')).waitFor();
+  await captureScreen(device, 'registers-offline');
 });
 
 test('conflicts', async ({ createSample, openDevice, captureScreen, t }) => {

@@ -116,6 +116,12 @@ test('settlement payouts', async ({ createSample, openDevice, captureScreen, t }
   await device.page.getByRole('button', { name: t('actions.back'), exact: true }).click();
   await captureScreen(device, 'final');
 
+  await bazaar.recordSale([{ vendorNumber: vendor.number, priceCents: 300 }]);
+  await getButton(device, t('settlement:checks.conflictsMessage')).click();
+  await waitForText(device, t('conflicts:reason.bazaar_settled'));
+  await captureScreen(device, 'conflict-after-finalizing');
+  await device.page.getByRole('button', { name: t('actions.back'), exact: true }).click();
+
   await device.page.getByRole('searchbox').fill('xyz');
   await waitForText(device, t('states.noMatch.title'));
   await captureScreen(device, 'no-match');
