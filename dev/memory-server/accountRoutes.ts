@@ -4,7 +4,7 @@ import type { AccountCreate, Credentials, SupportMessageCreate } from '../../src
 import { insertAccount, insertSession } from './inserts';
 import { createProblemReply } from './problems';
 import type { Records } from './records';
-import { createOnce, getPage } from './routeHelpers';
+import { findOrCreateRecord, getPage } from './routeHelpers';
 import type { RouteTable } from './types';
 
 function findAccount(records: Records, email: string): Records['accounts'][number] | undefined {
@@ -45,7 +45,7 @@ export const accountRoutes: RouteTable = {
   'POST /support': ({ records, body, getUser }) => {
     const { id = randomUUID(), ...fields } = body as SupportMessageCreate;
     const message = { id, ...fields, userId: getUser().id, sentAt: new Date().toISOString() };
-    return createOnce(records.supportMessages, id, () => {
+    return findOrCreateRecord(records.supportMessages, id, () => {
       records.supportMessages.unshift(message);
       return message;
     });

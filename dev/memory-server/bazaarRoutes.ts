@@ -9,7 +9,13 @@ import type {
 import { insertBazaar } from './inserts';
 import { createProblemReply } from './problems';
 import { commitChange, findRecord, listRecords, type Records } from './records';
-import { authorizeCall, createEditRoutes, createOnce, getPage, ORGANIZERS } from './routeHelpers';
+import {
+  authorizeCall,
+  createEditRoutes,
+  findOrCreateRecord,
+  getPage,
+  ORGANIZERS,
+} from './routeHelpers';
 import type { Reply, RouteCall, RouteTable } from './types';
 
 export function changeBazaar(records: Records, bazaarId: string, changes: Partial<Bazaar>): void {
@@ -64,7 +70,9 @@ export const bazaarRoutes: RouteTable = {
   },
   'POST /bazaars': ({ records, body, getUser }) => {
     const fields = body as Bazaar;
-    return createOnce(records.bazaars, fields.id, () => insertBazaar(records, getUser(), fields));
+    return findOrCreateRecord(records.bazaars, fields.id, () =>
+      insertBazaar(records, getUser(), fields),
+    );
   },
   'GET /bazaars/:bazaarId': (call) => ({ body: authorizeCall(call) }),
   'PATCH /bazaars/:bazaarId': (call) => updateBazaar(call, call.body as Partial<Bazaar>),
@@ -92,7 +100,7 @@ export const bazaarRoutes: RouteTable = {
       bazaarId,
       status: 'invited',
     };
-    return createOnce(memberships, membership.id, () => {
+    return findOrCreateRecord(memberships, membership.id, () => {
       memberships.push(membership);
       return { ...membership, invitationCode: getInvitationCode(membership) };
     });

@@ -12,9 +12,9 @@ import { findRecord, listRecords } from './records';
 import {
   authorizeCall,
   createEditRoutes,
-  createOnce,
   EDITORS,
   filterByQuery,
+  findOrCreateRecord,
   getPage,
   matchesSearch,
   updateRecord,
@@ -60,7 +60,7 @@ function listItems(call: RouteCall): Item[] {
 
 function createItem(call: RouteCall, fields: ItemCreate): Reply {
   const bazaar = authorizeCall(call, EDITORS);
-  return createOnce(call.records.items, fields.id, () =>
+  return findOrCreateRecord(call.records.items, fields.id, () =>
     insertItem(call.records, bazaar.id, fields),
   );
 }
@@ -110,7 +110,7 @@ export const catalogRoutes: RouteTable = {
   'POST /bazaars/:bazaarId/vendors': (call) => {
     const bazaar = authorizeCall(call, EDITORS);
     const fields = call.body as Vendor;
-    return createOnce(call.records.vendors, fields.id, () => {
+    return findOrCreateRecord(call.records.vendors, fields.id, () => {
       if (listVendors(call).some(({ number }) => number === fields.number)) {
         throw new ProblemError(409, 'vendor_number_duplicate');
       }

@@ -4,7 +4,7 @@ import { commitChange, findRecord, listRecords } from './records';
 import type { Reply, RouteCall, RouteTable } from './types';
 
 export const ORGANIZERS: Role[] = ['organizer'];
-export const SELLERS: Role[] = ['organizer', 'cashier'];
+export const REGISTER_ROLES: Role[] = ['organizer', 'cashier'];
 export const EDITORS: Role[] = ['organizer', 'helper'];
 
 /** Returns the bazaar with the caller's role. Without `roles`, every member is allowed. */
@@ -57,7 +57,7 @@ export function matchesSearch({ query }: RouteCall, text: string): boolean {
 }
 
 /** Answers a repeated `id` with the stored record. */
-export function createOnce<Entry extends { id: string }>(
+export function findOrCreateRecord<Entry extends { id: string }>(
   entries: Entry[],
   id: string,
   createEntry: () => Entry,

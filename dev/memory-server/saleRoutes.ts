@@ -7,13 +7,13 @@ import type {
 } from '../../src/api/generated';
 import { createProblemReply } from './problems';
 import { findRecord, listRecords } from './records';
-import { authorizeCall, filterByQuery, getPage, ORGANIZERS, SELLERS } from './routeHelpers';
+import { authorizeCall, filterByQuery, getPage, ORGANIZERS, REGISTER_ROLES } from './routeHelpers';
 import { insertSale, voidSale } from './saleRecords';
 import type { Reply, RouteCall, RouteTable } from './types';
 
 function receiveHeartbeat(call: RouteCall): Register {
   const { records, params } = call;
-  const bazaarId = authorizeCall(call, SELLERS).id;
+  const bazaarId = authorizeCall(call, REGISTER_ROLES).id;
   const heartbeat = call.body as Heartbeat;
   const stored = listRecords(records, records.registers, bazaarId).find(
     ({ id }) => id === params.id,
@@ -33,7 +33,7 @@ function receiveHeartbeat(call: RouteCall): Register {
 
 function receiveSale(call: RouteCall): Reply {
   const upload = call.body as SaleCreate;
-  if (authorizeCall(call, SELLERS, upload.bazaarId).status === 'setup') {
+  if (authorizeCall(call, REGISTER_ROLES, upload.bazaarId).status === 'setup') {
     return createProblemReply(422, 'bazaar_not_open');
   }
   const stored = call.records.sales.find(({ id }) => id === upload.id);
@@ -51,7 +51,7 @@ export const saleRoutes: RouteTable = {
   'POST /sales': receiveSale,
   'GET /sales/:id': (call) => {
     const sale = findRecord(call.records, call.records.sales, call.params.id);
-    authorizeCall(call, SELLERS, sale.bazaarId);
+    authorizeCall(call, REGISTER_ROLES, sale.bazaarId);
     return { body: sale };
   },
   'POST /sales/:id/void': (call) => {
@@ -61,7 +61,7 @@ export const saleRoutes: RouteTable = {
   },
   'GET /bazaars/:bazaarId/sales': (call) => {
     const { records, query } = call;
-    const sales = listRecords(records, records.sales, authorizeCall(call, SELLERS).id)
+    const sales = listRecords(records, records.sales, authorizeCall(call, REGISTER_ROLES).id)
       .filter(({ version }) => version > Number(query.sinceVersion ?? 0))
       .reverse();
     return {

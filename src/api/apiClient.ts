@@ -13,7 +13,7 @@ interface ApiClientOptions {
   /** The server refused the current token. */
   onUnauthorized?: () => void;
   /** Called after each request, with whether this API answered it. */
-  onRequestSettled?: (isAnswered: boolean) => void;
+  onRequestSettled?: (hasApiResponse: boolean) => void;
 }
 
 /** Android's HTTP client has no default timeout. */
@@ -75,7 +75,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     onRequestSettled?.(isSuccess || problem !== undefined);
 
     if (headers.Authorization !== undefined && headers.Authorization !== getAuthorization()) {
-      throw new ApiError(`${route} was answered after its session ended`);
+      throw new ApiError(`${route} returned a response after its session ended`);
     }
     if (isSuccess) {
       return response;

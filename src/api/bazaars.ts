@@ -32,7 +32,7 @@ export function useSummary(): UseQueryResult<Summary> {
   });
 }
 
-/** Reads the bazaar that carries on the selected one. It fails with 404 for a non-member. */
+/** Reads the bazaar that `nextBazaarId` names. It fails with 404 for a non-member. */
 export function useNextBazaar(): UseQueryResult<Bazaar> {
   const client = useApiClient();
   const { id, nextBazaarId } = useBazaar();

@@ -5,7 +5,7 @@ import { Linking } from 'react-native';
 import { parseInvitationLink } from '../utils/invitationLink';
 
 interface InvitationLink {
-  /** The code of a link that opened the app. It waits here while the user signs in. */
+  /** The code of the link that opened the app. It is retained until the user has signed in. */
   pendingCode: string | null;
   clearPendingCode: () => void;
 }

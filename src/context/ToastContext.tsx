@@ -32,12 +32,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     if (!toast) {
       return undefined;
     }
-    const isBrief = toast.tone === 'success' && !toast.action;
+    const hasShortTimeout = toast.tone === 'success' && !toast.action;
     const timer = setTimeout(
       () => {
         setToast(null);
       },
-      isBrief ? SHORT_TIMEOUT_MS : LONG_TIMEOUT_MS,
+      hasShortTimeout ? SHORT_TIMEOUT_MS : LONG_TIMEOUT_MS,
     );
     return (): void => {
       clearTimeout(timer);

@@ -10,7 +10,7 @@ import { useIsOnline } from './useIsOnline';
 interface SyncStatus extends QueueStatus {
   isOnline: boolean;
   /** Resolves once the resync has started. Rejects with `ApiError` when the device is offline. */
-  resync: () => Promise<void>;
+  resyncBazaar: () => Promise<void>;
 }
 
 export function useSyncStatus(): SyncStatus {
@@ -18,6 +18,6 @@ export function useSyncStatus(): SyncStatus {
   return {
     ...useAppSelector(selectQueueStatus, shallowEqual),
     isOnline: useIsOnline(),
-    resync: useCallback(() => resyncSelectedBazaar(device), [device]),
+    resyncBazaar: useCallback(() => resyncSelectedBazaar(device), [device]),
   };
 }

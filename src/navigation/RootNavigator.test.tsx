@@ -45,7 +45,7 @@ describe('More sheet', () => {
     { module: 'useLabels', label: 'Labels', isOn: false },
     { module: 'useVendorPortal', label: 'Vendor portal', isOn: true },
     { module: 'useVendorPortal', label: 'Vendor portal', isOn: false },
-  ])('follows $module: $isOn', async ({ module, label, isOn }) => {
+  ])('lists $label only if $module is true (value: $isOn)', async ({ module, label, isOn }) => {
     const labels = await getMoreLabels({ [module]: isOn });
 
     expect(labels.includes(label)).toBe(isOn);

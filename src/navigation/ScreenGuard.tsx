@@ -10,7 +10,7 @@ interface ScreenGuardProps {
   children: ReactElement;
 }
 
-/** Replaces a screen whose role or module is taken away while it is open. */
+/** Renders `UnavailableState` instead of `children` if the role or a module denies `access`. */
 export function ScreenGuard({ access, children }: ScreenGuardProps): ReactElement {
   const reason = getDenialReason(access, useBazaar());
   if (reason === null) {

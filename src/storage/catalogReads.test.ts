@@ -84,7 +84,7 @@ it("counts an item of the register's own sale as sold", async () => {
   ]);
 });
 
-it('does not know a deleted vendor', async () => {
+it('hasVendor returns false for a deleted vendor', async () => {
   const { database } = await openCatalog();
 
   expect(await hasVendor(database, scope.bazaarId, 8)).toBe(false);

@@ -6,7 +6,7 @@ import { findHistorySale, saveHistoryEntries } from './saleHistory';
 const recordedSale = storedStateV1.queue[0].sale;
 const serverSale = { ...recordedSale, status: 'completed', syncState: 'synced', version: 5 };
 
-async function saveInOrder(...entries) {
+async function saveEntriesInOrder(...entries) {
   const database = await openSqlJsDatabase();
   await migrateDatabase(database);
   for (const entry of entries) {
@@ -16,7 +16,7 @@ async function saveInOrder(...entries) {
 }
 
 it('keeps a void when an older upload response arrives after it', async () => {
-  const actual = await saveInOrder(
+  const actual = await saveEntriesInOrder(
     { serverSale: { ...serverSale, status: 'voided', version: 6 } },
     { serverSale },
   );
@@ -25,7 +25,7 @@ it('keeps a void when an older upload response arrives after it', async () => {
 });
 
 it('keeps the lines as the register recorded them', async () => {
-  const actual = await saveInOrder(
+  const actual = await saveEntriesInOrder(
     { recordedSale },
     { recordedSale: { ...recordedSale, lines: [] } },
   );

@@ -48,7 +48,7 @@ export interface PersistedStore {
 
 /**
  * Reads and migrates the stored state before the store exists, and rejects if either fails.
- * Left to itself, redux-persist overwrites the stored state after a failed or slow read.
+ * By default, redux-persist overwrites the stored state after a failed or slow read.
  */
 export async function openStore(keyValueStorage: KeyValueStorage): Promise<PersistedStore> {
   const storage = createConfirmedStorage(keyValueStorage);

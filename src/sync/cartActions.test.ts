@@ -78,7 +78,7 @@ describe('a code that the catalog lacks', () => {
     });
   });
 
-  it('is refused after this register sold it, although the server does not know that yet', async () => {
+  it('is refused while its sale on this register is unsynced', async () => {
     const register = await startWithNewItem();
     register.server.dropRequests('POST /sales');
     await register.sellItems('0042019');
@@ -105,14 +105,14 @@ describe('a code that the catalog lacks', () => {
     });
   });
 
-  it("does not enter the next customer's cart when the answer comes after the payment", async () => {
+  it("does not enter the next customer's cart when the response comes after the payment", async () => {
     const register = await startWithNewItem();
-    const answer = createDeferred();
-    register.server.delayCalls('GET /bazaars/:bazaarId/items', answer.promise);
+    const delayedResponse = createDeferred();
+    register.server.delayCalls('GET /bazaars/:bazaarId/items', delayedResponse.promise);
 
     const slowScan = register.cart.addItem('0042019');
     await register.sellItems('0042017');
-    answer.resolve();
+    delayedResponse.resolve();
 
     expect(await slowScan).toMatchObject({ outcome: 'unknownCode' });
     expect(register.cartLines).toEqual([]);
@@ -120,7 +120,7 @@ describe('a code that the catalog lacks', () => {
 });
 
 describe('a manual line', () => {
-  it('needs a confirmation for a vendor number that the device does not know', async () => {
+  it('needs a confirmation for a vendor number that the catalog lacks', async () => {
     const { cart } = await startRegister();
 
     expect(await cart.addManualLine({ vendorNumber: 7, priceCents: 300 })).toEqual({

@@ -43,8 +43,8 @@ export async function openDevice(services: SyncServices): Promise<Device> {
     onUnauthorized: () => {
       session.expireSession();
     },
-    onRequestSettled: (isAnswered) => {
-      events.emit('requestSettled', isAnswered);
+    onRequestSettled: (hasApiResponse) => {
+      events.emit('requestSettled', hasApiResponse);
     },
   });
   const context: SyncContext = {

@@ -18,7 +18,7 @@ async function startClosedRegister() {
   return register;
 }
 
-it('announces the register before it downloads the catalog', async () => {
+it('is sent before the catalog download', async () => {
   const { server } = await startRegister();
 
   const actual = server
@@ -79,7 +79,7 @@ it('continues above a higher sequence that the server has stored', async () => {
 });
 
 describe('when the bazaar closes', () => {
-  it('the register stops selling and says so', async () => {
+  it('the register stops selling and reports isSelling false', async () => {
     const register = await startRegister();
 
     register.server.updateBazaar(register.bazaar.id, { status: 'closed' });
@@ -131,7 +131,7 @@ describe('a closed register', () => {
     });
   });
 
-  it('sells once the server knows that it reopened', async () => {
+  it('sells after the server acknowledges the reopening', async () => {
     const register = await startClosedRegister();
 
     await getActions(register).reopenRegister();
@@ -151,17 +151,17 @@ describe('a closed register', () => {
     expect(register.serverRegister.isSelling).toBe(true);
   });
 
-  it('is not reopened by the late answer to an earlier heartbeat', async () => {
+  it('is not reopened by the late response to an earlier heartbeat', async () => {
     const register = await startRegister();
     const { server } = register;
-    const answer = createDeferred();
-    server.delayCalls(HEARTBEAT_ROUTE, answer.promise);
+    const delayedResponse = createDeferred();
+    server.delayCalls(HEARTBEAT_ROUTE, delayedResponse.promise);
     await getActions(register).setFloat(5000);
     await register.waitUntil(() => server.getRequests(HEARTBEAT_ROUTE).at(-1).body.floatCents);
     await getActions(register).closeRegister(null);
     server.dropResponses(HEARTBEAT_ROUTE);
 
-    answer.resolve();
+    delayedResponse.resolve();
     await register.waitUntil(() => register.serverRegister.isSyncComplete);
     register.services.network.setOffline(true);
     await getActions(register).reopenRegister();

@@ -27,7 +27,7 @@ it('marks and announces a sale whose item another register sold first', async ()
   expect(register.state.syncStatus.notices).toContain('saleInConflict');
 });
 
-it('learns that a conflict ended because the other sale was voided', async () => {
+it('downloads the resolution of a conflict whose other sale was voided', async () => {
   const { register, firstSale, saleId } = await startWithConflict();
 
   register.server.voidSale(firstSale.id);
@@ -39,7 +39,7 @@ it('learns that a conflict ended because the other sale was voided', async () =>
   });
 });
 
-it('learns the replacement that keeps the undisputed line', async () => {
+it('downloads the replacement that keeps the undisputed line', async () => {
   const { register, bike, saleId } = await startWithConflict();
 
   register.server.voidSale(saleId, [

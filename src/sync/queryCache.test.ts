@@ -69,16 +69,19 @@ it('refetches a visible query after a live event', async () => {
 });
 
 describe('payouts and contact details', () => {
-  it.each(['cashier', null])('leave memory and storage when the role becomes %s', async (role) => {
-    const { register, queryClient } = await startOrganizer();
+  it.each(['cashier', null])(
+    'are removed from memory and storage when the role becomes %s',
+    async (role) => {
+      const { register, queryClient } = await startOrganizer();
 
-    register.server.setRole(register.bazaar.id, role);
-    await register.waitUntil(() => !PRIVATE_DATA.test(readStorage(register)));
+      register.server.setRole(register.bazaar.id, role);
+      await register.waitUntil(() => !PRIVATE_DATA.test(readStorage(register)));
 
-    expect(readCache(queryClient)).not.toMatch(PRIVATE_DATA);
-  });
+      expect(readCache(queryClient)).not.toMatch(PRIVATE_DATA);
+    },
+  );
 
-  it('leave a visible query, which is fetched again for the new role', async () => {
+  it('are removed from a visible query, which is fetched again for the new role', async () => {
     const { register, queryClient, vendorQuery } = await startOrganizer();
     const observer = new QueryObserver(queryClient, vendorQuery);
     observer.subscribe(jest.fn());
@@ -90,7 +93,7 @@ describe('payouts and contact details', () => {
     expect(JSON.stringify(observer.getCurrentResult().data)).not.toMatch(PRIVATE_DATA);
   });
 
-  it('leave a cache that was restored from storage', async () => {
+  it('are removed from a cache that was restored from storage', async () => {
     const organizer = await startOrganizer();
     const { register } = organizer;
     const queryClient = await restartCache(organizer);
@@ -101,7 +104,7 @@ describe('payouts and contact details', () => {
     expect(readCache(queryClient)).not.toMatch(PRIVATE_DATA);
   });
 
-  it('leave the cache of a bazaar that is not selected', async () => {
+  it('are removed from the cache of a bazaar that is not selected', async () => {
     const { register, queryClient } = await startOrganizer();
     selectBazaar(register.device, null);
 
@@ -111,7 +114,7 @@ describe('payouts and contact details', () => {
     expect(queryClient.getQueryData(BAZAAR_LIST_QUERY_KEY)).toMatchObject([{ role: 'cashier' }]);
   });
 
-  it('leave memory and storage on signing out', async () => {
+  it('are removed from memory and storage on signing out', async () => {
     const { register, queryClient } = await startOrganizer();
 
     await register.device.session.signOut();

@@ -23,7 +23,7 @@ export interface QueryCache {
   closeQueryCache: () => void;
 }
 
-/** Creates the React Query client, restores its saved queries, and keeps it in step with `device`. */
+/** Creates the query client, restores its saved queries, and invalidates them on `device.events`. */
 export async function openQueryCache(
   device: Device,
   services: Pick<DeviceServices, 'keyValueStorage' | 'deviceInfo'>,

@@ -32,7 +32,7 @@ it('has no attempt limit', async () => {
   expect(runAttempt).toHaveBeenCalledTimes(201);
 });
 
-it('answers all requests during an attempt with one more attempt', async () => {
+it('coalesces the requests during an attempt into one more attempt', async () => {
   const attempt = createDeferred();
   const runAttempt = jest.fn().mockReturnValue(attempt.promise);
   const { task } = createTask(runAttempt);

@@ -97,7 +97,7 @@ describe('a transient failure', () => {
     expect(register.serverSaleIds).toEqual([saleId]);
   });
 
-  it('is announced and reported once, however often it repeats', async () => {
+  it('adds one notice and one error report for repeated failures', async () => {
     const register = await startRegister();
     register.server.refuseCalls('POST /sales', 503, 'service_unavailable');
 

@@ -60,7 +60,7 @@ describe('a 401', () => {
     expect(register.serverSaleIds).toEqual(expectedSaleIds);
   });
 
-  it('is announced once, although several requests receive it', async () => {
+  it('adds one notice, although several requests receive it', async () => {
     const register = await startRegister();
 
     await expireSession(register);

@@ -13,7 +13,7 @@ it('finds a change through the poll when no live event announces it', async () =
   expect(register.sellingBlock).toBe('bazaarClosed');
 });
 
-it('leaves the bazaar when the membership ends', async () => {
+it('deselects the bazaar when the membership ends', async () => {
   const register = await startRegister();
 
   register.server.setRole(register.bazaar.id, null);

@@ -101,8 +101,8 @@ export function startSyncEngine(context: SyncContext, getToken: () => string | n
   const unsubscribeFromConnectivity = network.subscribeToConnectivity((isOnline) => {
     store.dispatch(setOnline(isOnline));
   });
-  events.on('requestSettled', (isAnswered) => {
-    if (isAnswered) {
+  events.on('requestSettled', (hasApiResponse) => {
+    if (hasApiResponse) {
       store.dispatch(setOnline(true));
     } else if (store.getState().syncStatus.isOnline) {
       // One unanswered request can be a slow route, so the health check decides.

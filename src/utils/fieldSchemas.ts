@@ -42,7 +42,7 @@ export function createTextSchema(
 }
 
 export function createEmailSchema(options: FieldOptions = {}): StringSchema<string> {
-  // yup's own rule refuses international domain names. The server has the last word.
+  // yup's own rule refuses international domain names. The server's validation is authoritative.
   return createTextSchema({ ...options, maxLength: MAX_EMAIL_LENGTH }).matches(
     /^[^\s@]+@[^\s@]+\.[^\s@.]+$/,
     { excludeEmptyString: true, message: () => i18n.t('validation.email') },

@@ -14,7 +14,7 @@ interface FormScreenProps<Values extends FieldValues> extends ScreenHeaderProps 
   submitLabel?: string;
   submitIcon?: LucideIcon;
   isSubmitDisabled?: boolean;
-  /** Set it to false for a form that keeps a draft, or whose input is not worth a question. */
+  /** Set it to false for a form that stores a draft, or whose input needs no confirmation. */
   hasDiscardPrompt?: boolean;
   children: ReactNode;
 }

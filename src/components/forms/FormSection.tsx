@@ -37,7 +37,7 @@ interface CollapsibleSectionProps extends FormSectionProps {
   hasError?: boolean;
 }
 
-/** Keeps optional fields out of the way until the user asks for them. */
+/** Renders `children` only while expanded. It starts collapsed. */
 export function CollapsibleSection({
   icon,
   title,

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import { Keyboard, TextInput, type ScrollView, type ScrollViewProps } from 'react-native';
 
-/** Leaves room for a hint or an error of two lines below the input. */
+/** The margin below the input in points, which fits a two-line hint or error. */
 const INPUT_MARGIN = 48;
 
 type ScrollProps = Pick<ScrollViewProps, 'onLayout' | 'onScroll' | 'scrollEventThrottle'> & {

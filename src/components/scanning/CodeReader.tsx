@@ -17,7 +17,7 @@ export interface CodeHandlers {
   /** `code` has seven ASCII digits. */
   onCode: (code: string) => void;
   /** `text` is a scan that is no item code, such as a manufacturer's barcode. */
-  onUnreadable: (text: string) => void;
+  onUnreadableScan: (text: string) => void;
 }
 
 interface CodeReaderProps extends CodeHandlers {
@@ -37,7 +37,7 @@ export function CodeReader({
   isScannerPaused = false,
   isCameraHidden = false,
   onCode,
-  onUnreadable,
+  onUnreadableScan,
 }: CodeReaderProps): ReactElement {
   const { t } = useTranslation('register');
   const { scanMode } = useBazaar();
@@ -54,7 +54,7 @@ export function CodeReader({
     } else if (parseShortCode(text) !== null) {
       reader.openTypedCode(text.trim());
     } else {
-      onUnreadable(text);
+      onUnreadableScan(text);
     }
   }
 

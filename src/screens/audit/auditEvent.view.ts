@@ -46,7 +46,7 @@ export function getAuditEventCaption(event: AuditEvent, formatter: Formatter): s
     newValue,
   } = event.details;
   const hasChangedValue = event.action === 'fee_changed' || event.action === 'role_changed';
-  const subject = joinCaption(
+  const changeLine = joinCaption(
     vendorNumber !== undefined && i18n.t('audit:vendor', { number: vendorNumber }),
     deviceName,
     memberName,
@@ -56,6 +56,6 @@ export function getAuditEventCaption(event: AuditEvent, formatter: Formatter): s
         .map((value) => formatChangedValue(event, value, formatter))
         .join(' → '),
   );
-  const origin = joinCaption(formatter.formatDateTime(event.createdAt), event.actorName);
-  return subject === '' ? origin : `${subject}\n${origin}`;
+  const timeAndActorLine = joinCaption(formatter.formatDateTime(event.createdAt), event.actorName);
+  return changeLine === '' ? timeAndActorLine : `${changeLine}\n${timeAndActorLine}`;
 }

@@ -17,7 +17,7 @@ async function submitCredentials(email: string, password: string) {
 }
 
 describe('Sign-in', () => {
-  it('leads to the list of bazaars', async () => {
+  it('navigates to the bazaar list', async () => {
     const { user } = getServer().seedUser();
     await renderApp(getServer(), { isSignedIn: false });
 
@@ -26,7 +26,7 @@ describe('Sign-in', () => {
     expect(await screen.findByRole('heading', { name: 'Bazaars' })).toBeVisible();
   });
 
-  it('names a wrong password and keeps what was typed', async () => {
+  it('shows the invalid_credentials error', async () => {
     const { user } = getServer().seedUser();
     await renderApp(getServer(), { isSignedIn: false });
 
@@ -70,7 +70,7 @@ describe('Account creation', () => {
     expect(await screen.findByText('Create your first bazaar')).toBeVisible();
   });
 
-  it('names an address that has an account', async () => {
+  it('shows the email_duplicate error', async () => {
     await submitAccount(getServer().seedUser().user.email);
 
     expect(await screen.findByText(/already has an account/)).toBeVisible();
@@ -97,7 +97,7 @@ describe('Password reset', () => {
     expect(await screen.findByRole('heading', { name: 'Bazaars' })).toBeVisible();
   });
 
-  it('names a wrong code', async () => {
+  it('shows the invalid_code error', async () => {
     getServer().refuseCalls('POST /auth/password-reset/confirm', 422, 'invalid_code');
 
     await submitReset();

@@ -61,7 +61,7 @@ function CheckStep({ copy }: { copy: BazaarCopy }): ReactElement {
   const { name } = useBazaar();
   const { showError } = useToast();
   const switchToCopy = useSwitchToCopy();
-  const copying = useCopyBazaar();
+  const copyMutation = useCopyBazaar();
   const registerQuery = useRegisterList();
   const conflictCount = useSummary().data?.conflictCount ?? 0;
   const [ignoredRegisterIds, setIgnoredRegisterIds] = useState<string[]>([]);
@@ -79,9 +79,9 @@ function CheckStep({ copy }: { copy: BazaarCopy }): ReactElement {
         <AppButton
           label={t('carryOver.submit')}
           isDisabled={!isReady}
-          isLoading={copying.isPending}
+          isLoading={copyMutation.isPending}
           onPress={() => {
-            copying.mutate(
+            copyMutation.mutate(
               { ...copy, ignoredRegisterIds },
               { onSuccess: switchToCopy, onError: showError },
             );

@@ -68,7 +68,7 @@ describe('Copy bazaar', () => {
     });
   });
 
-  it('waits for a register that may still hold sales', async () => {
+  it("disables the carry-over while a register's sync is incomplete", async () => {
     await openCopyForm({ type: 'second_hand_shop', status: 'closed' }, [offlineRegister]);
 
     await pressButton('Continue');
@@ -77,7 +77,7 @@ describe('Copy bazaar', () => {
     expect(screen.getByRole('button', { name: 'Carry over and start' })).toBeDisabled();
   });
 
-  it('names an ignored register in the request', async () => {
+  it('sends an ignored register in ignoredRegisterIds', async () => {
     await openCopyForm({ type: 'second_hand_shop', status: 'closed' }, [offlineRegister]);
     await pressButton('Continue');
 
@@ -87,7 +87,7 @@ describe('Copy bazaar', () => {
     expect(await findCopyRequest()).toMatchObject({ ignoredRegisterIds: [offlineRegister.id] });
   });
 
-  it('drops the items together with their vendors', async () => {
+  it('clears includeUnsoldItems when includeVendors is switched off', async () => {
     await openCopyForm({ type: 'second_hand_shop', status: 'closed' });
 
     fireEvent(screen.getByRole('switch', { name: 'Vendors' }), 'valueChange', false);

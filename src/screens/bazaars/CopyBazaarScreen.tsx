@@ -20,7 +20,7 @@ export function CopyBazaarScreen({ navigation }: StackScreenProps<'CopyBazaar'>)
   const { clock } = useServices();
   const source = useBazaar();
   const switchToCopy = useSwitchToCopy();
-  const copying = useCopyBazaar();
+  const copyMutation = useCopyBazaar();
   const [id] = useState(() => createUuid());
   const form = useAppForm({
     schema: copySchema,
@@ -30,7 +30,7 @@ export function CopyBazaarScreen({ navigation }: StackScreenProps<'CopyBazaar'>)
       if (copy.includeUnsoldItems) {
         navigation.navigate('CarryOver', { copy });
       } else {
-        switchToCopy(await copying.mutateAsync(copy));
+        switchToCopy(await copyMutation.mutateAsync(copy));
       }
     },
   });

@@ -7,7 +7,7 @@ import { FormScreen } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import { useBazaarSelection } from '../../hooks/useBazaarSelection';
 import { useFormatterFor } from '../../hooks/useFormatter';
-import { createDefaultBazaar, toBazaarSettings, toFormValues } from './bazaar.model';
+import { createDefaultBazaar, buildBazaarSettings, getBazaarFormValues } from './bazaar.model';
 import { BazaarFields } from './components/BazaarFields';
 import { useBazaarForm } from './useBazaarForm';
 import { useDeviceRegion } from './useDeviceRegion';
@@ -21,11 +21,11 @@ export function CreateBazaarScreen(): ReactElement {
   const creation = useCreateBazaar();
   const [id] = useState(() => createUuid());
   const [defaultValues] = useState(() =>
-    toFormValues(createDefaultBazaar(region, clock.now()), formatter),
+    getBazaarFormValues(createDefaultBazaar(region, clock.now()), formatter),
   );
   const form = useBazaarForm({
     defaultValues,
-    onSubmit: (values) => creation.mutateAsync({ id, ...toBazaarSettings(values) }),
+    onSubmit: (values) => creation.mutateAsync({ id, ...buildBazaarSettings(values) }),
     onSuccess: selectBazaar,
   });
 

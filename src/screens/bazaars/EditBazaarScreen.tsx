@@ -9,7 +9,7 @@ import { useToast } from '../../context/ToastContext';
 import { useBazaar } from '../../hooks/useBazaar';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { getChangedSettings, toFormValues } from './bazaar.model';
+import { getChangedSettings, getBazaarFormValues } from './bazaar.model';
 import { BazaarFields } from './components/BazaarFields';
 import { useBazaarForm } from './useBazaarForm';
 
@@ -22,7 +22,7 @@ export function EditBazaarScreen(): ReactElement {
   const formatter = useFormatter();
   const update = useUpdateBazaar();
   const deletion = useDeleteBazaar();
-  const [defaultValues] = useState(() => toFormValues(bazaar, formatter));
+  const [defaultValues] = useState(() => getBazaarFormValues(bazaar, formatter));
   const form = useBazaarForm({
     defaultValues,
     onSubmit: (values) => update.mutateAsync(getChangedSettings(defaultValues, values)),

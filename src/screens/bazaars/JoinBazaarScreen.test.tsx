@@ -73,7 +73,7 @@ describe('Join with a code', () => {
     expect(services.openSystemSettings).toHaveBeenCalled();
   });
 
-  it('names a wrong code', async () => {
+  it('shows the invalid_code error', async () => {
     getServer().refuseCalls(ACCEPT_ROUTE, 422, 'invalid_code');
     await renderApp(getServer());
 

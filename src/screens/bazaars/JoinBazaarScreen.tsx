@@ -22,11 +22,11 @@ export function JoinBazaarScreen({
   const { showToast } = useToast();
   const { user } = useAuth();
   const { selectedBazaar, selectBazaar } = useBazaarSelection();
-  const joining = useJoinBazaar();
+  const joinMutation = useJoinBazaar();
   const form = useAppForm({
     schema,
     defaultValues: { code: route.params?.code ?? '' },
-    onSubmit: ({ code }) => joining.mutateAsync(code),
+    onSubmit: ({ code }) => joinMutation.mutateAsync(code),
     onSuccess: (bazaar) => {
       showToast({ tone: 'success', message: t('join.success', { name: bazaar.name }) });
       if (bazaar.id === selectedBazaar?.id) {

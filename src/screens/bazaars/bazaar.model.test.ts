@@ -3,8 +3,8 @@ import {
   createDefaultBazaar,
   createDefaultSchedule,
   getChangedSettings,
-  toBazaarSettings,
-  toFormValues,
+  buildBazaarSettings,
+  getBazaarFormValues,
 } from './bazaar.model';
 
 const region = { currency: 'EUR', timeZone: 'Europe/Berlin', locale: 'de-DE' };
@@ -23,7 +23,7 @@ describe('createDefaultSchedule', () => {
   });
 });
 
-describe('toBazaarSettings', () => {
+describe('buildBazaarSettings', () => {
   it('restores every setting that the form was filled with', () => {
     const expected = {
       ...bazaar,
@@ -36,16 +36,16 @@ describe('toBazaarSettings', () => {
       itemEntryEndsAt: '2027-03-12T18:00:00Z',
     };
 
-    const actual = toBazaarSettings(toFormValues(expected, formatter));
+    const actual = buildBazaarSettings(getBazaarFormValues(expected, formatter));
 
     expect(actual).toEqual(expected);
   });
 });
 
 describe('getChangedSettings', () => {
-  const initialValues = toFormValues({ ...bazaar, maxItemsPerVendor: 60 }, formatter);
+  const initialValues = getBazaarFormValues({ ...bazaar, maxItemsPerVendor: 60 }, formatter);
 
-  it('leaves out an amount that is only spelled differently', () => {
+  it('omits an amount whose text differs but whose cents are equal', () => {
     expect(getChangedSettings(initialValues, { ...initialValues, priceStep: '.1' })).toEqual({});
   });
 

@@ -50,7 +50,7 @@ export interface BazaarFormValues extends Schedule, Region {
 
 type EditableBazaar = Omit<Bazaar, 'id' | 'status' | 'createdBy' | 'role' | 'version'>;
 
-/** Returns a sale that starts at the next full hour of today in `timeZone`. */
+/** Returns a schedule that starts at the next full hour of today in `timeZone`. */
 export function createDefaultSchedule(nowMs: number, timeZone: string): Schedule {
   const currentHour = startOfHour(new TZDate(nowMs, timeZone));
   const start = addHours(currentHour, currentHour.getHours() === LAST_HOUR_OF_DAY ? 0 : 1);
@@ -89,7 +89,10 @@ export function createDefaultBazaar(region: Region, nowMs: number): EditableBaza
   };
 }
 
-export function toFormValues(bazaar: EditableBazaar, formatter: Formatter): BazaarFormValues {
+export function getBazaarFormValues(
+  bazaar: EditableBazaar,
+  formatter: Formatter,
+): BazaarFormValues {
   const formatFee = (cents: number): string =>
     cents === 0 ? '' : formatter.formatAmountInput(cents);
 
@@ -120,7 +123,7 @@ export function toFormValues(bazaar: EditableBazaar, formatter: Formatter): Baza
   };
 }
 
-export function toBazaarSettings({
+export function buildBazaarSettings({
   commission,
   labelFee,
   participationFee,
@@ -144,9 +147,9 @@ export function getChangedSettings(
   initialValues: BazaarFormValues,
   values: BazaarFormValues,
 ): BazaarUpdate {
-  const initialSettings: Record<string, unknown> = toBazaarSettings(initialValues);
+  const initialSettings: Record<string, unknown> = buildBazaarSettings(initialValues);
   return Object.fromEntries(
-    Object.entries(toBazaarSettings(values)).filter(
+    Object.entries(buildBazaarSettings(values)).filter(
       ([field, value]) => value !== initialSettings[field],
     ),
   );

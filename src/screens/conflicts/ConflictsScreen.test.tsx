@@ -4,10 +4,10 @@ import { seedCatalog } from '../../../dev/testing/checkout';
 import { pressButton, renderApp, setUpMemoryServer } from '../../../dev/testing/renderApp';
 import type { Bazaar, Conflict } from '../../api/generated';
 
-const server = setUpMemoryServer();
+const getServer = setUpMemoryServer();
 
 async function renderConflicts(bazaar: Bazaar, data: Conflict[], lateSaleCount = 0) {
-  server().seedResponse('GET /bazaars/:bazaarId/conflicts', {
+  getServer().seedResponse('GET /bazaars/:bazaarId/conflicts', {
     body: {
       data,
       nextCursor: null,
@@ -16,14 +16,14 @@ async function renderConflicts(bazaar: Bazaar, data: Conflict[], lateSaleCount =
       lateSaleTotalCents: 750,
     },
   });
-  await renderApp(server(), { bazaar });
+  await renderApp(getServer(), { bazaar });
   await pressButton(/conflict/i);
 }
 
 async function renderDoubleSale() {
-  const { bazaar, jacket, bike } = seedCatalog(server(), { role: 'organizer' });
-  const otherSale = server().seedSale(bazaar.id, [jacket]);
-  const sale = { ...server().seedSale(bazaar.id, [jacket, bike]), deviceName: 'Gym' };
+  const { bazaar, jacket, bike } = seedCatalog(getServer(), { role: 'organizer' });
+  const otherSale = getServer().seedSale(bazaar.id, [jacket]);
+  const sale = { ...getServer().seedSale(bazaar.id, [jacket, bike]), deviceName: 'Gym' };
   await renderConflicts(bazaar, [
     { sale, disputedLines: [{ lineId: sale.lines[0].id, reason: 'already_sold', otherSale }] },
   ]);
@@ -46,27 +46,27 @@ describe('Conflicts', () => {
     await pressButton('Void sale');
 
     await screen.findByText('Decision saved');
-    const actual = server().records.sales.filter(({ status }) => status === 'voided');
+    const actual = getServer().records.sales.filter(({ status }) => status === 'voided');
     expect(actual).toMatchObject([{ id: otherSale.id }]);
   });
 
   it('counts all late sales at once', async () => {
     const route = 'POST /bazaars/:bazaarId/conflicts/accept-late-sales';
-    const { bazaar, jacket, boots } = seedCatalog(server(), {
+    const { bazaar, jacket, boots } = seedCatalog(getServer(), {
       role: 'organizer',
       status: 'settled',
     });
     const conflicts = [jacket, boots].map((item) => ({
-      sale: server().seedSale(bazaar.id, [item]),
+      sale: getServer().seedSale(bazaar.id, [item]),
       disputedLines: [],
     }));
-    server().seedResponse(route, { body: { acceptedCount: 2 } });
+    getServer().seedResponse(route, { body: { acceptedCount: 2 } });
     await renderConflicts(bazaar, conflicts, 2);
 
     await pressButton('Count all 2 late sales');
     await pressButton('Count all');
 
     await screen.findByText('Late sales counted');
-    expect(server().getRequests(route)).toHaveLength(1);
+    expect(getServer().getRequests(route)).toHaveLength(1);
   });
 });

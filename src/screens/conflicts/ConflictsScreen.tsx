@@ -16,7 +16,7 @@ import { AcceptLateSalesButton } from './components/AcceptLateSalesButton';
 import { ConflictForm } from './components/ConflictForm';
 import { isLateSale } from './conflict.model';
 
-/** Leads the organizer through the conflicts, one at a time. */
+/** Renders one conflict at a time, the one at `selectedIndex`. */
 export function ConflictsScreen({ navigation }: StackScreenProps<'Conflicts'>): ReactElement {
   const { t } = useTranslation(['conflicts', 'common']);
   const query = useConflictList();

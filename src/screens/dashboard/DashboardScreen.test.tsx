@@ -52,32 +52,32 @@ describe('Dashboard', () => {
     expect(getServer().records.bazaars).toMatchObject([{ status: 'open' }]);
   });
 
-  it('tells an organizer of conflicts', async () => {
+  it('shows the conflict banner to an organizer', async () => {
     await renderDashboard({ status: 'open' });
 
     expect(await screen.findByText('2 conflicts to resolve')).toBeVisible();
   });
 
-  it('tells a cashier nothing of conflicts', async () => {
+  it('hides the conflict banner from a cashier', async () => {
     await renderDashboard({ status: 'open', role: 'cashier' });
     await screen.findByText('5,640');
 
     expect(screen.queryByText('2 conflicts to resolve')).toBeNull();
   });
 
-  it('points to the settlement once the sale is closed', async () => {
+  it('shows the settlement link for status closed', async () => {
     await renderDashboard({ status: 'closed' });
 
     expect(await screen.findByText('Settle with your vendors')).toBeVisible();
   });
 
-  it('says when the phone is ready to sell offline', async () => {
+  it('shows offline readiness after the catalog download', async () => {
     await renderDashboard({ status: 'open', role: 'cashier' });
 
     expect(await screen.findByText('Ready to sell offline')).toBeVisible();
   });
 
-  it('leads to the bazaar that the stock was carried to', async () => {
+  it('selects the bazaar of nextBazaarId from the banner', async () => {
     const nextBazaar = getServer().seedBazaar({ name: 'April', role: 'cashier' });
     await renderDashboard({ status: 'closed', role: 'cashier', nextBazaarId: nextBazaar.id });
 
@@ -86,7 +86,7 @@ describe('Dashboard', () => {
     expect(await screen.findByLabelText('Switch bazaar: April')).toBeVisible();
   });
 
-  it('asks for an invitation to a next bazaar whose team was not copied', async () => {
+  it('shows the invitation hint when the next bazaar returns 404', async () => {
     const nextBazaar = getServer().seedBazaar();
     getServer().setRole(nextBazaar.id, null);
 

@@ -35,7 +35,7 @@ export function DashboardScreen(): ReactElement {
   return (
     <TabScreen
       title={t('title')}
-      // Saved figures carry the day on which they were fetched.
+      // A cached summary shows the date of `dataUpdatedAt`.
       subtitle={formatWeekday(summary ? query.dataUpdatedAt : clock.now())}
       actions={<BazaarChip />}
       footer={mainAction && <AppButton {...mainAction} />}

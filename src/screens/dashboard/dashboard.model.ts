@@ -13,7 +13,7 @@ export function needsItems(bazaar: Pick<Bazaar, 'useLabels' | 'scanMode'>): bool
   return bazaar.useLabels || bazaar.scanMode !== 'none';
 }
 
-/** Returns the steps before opening the sale, less those that the modules make needless. */
+/** Returns the setup steps that `useLabels` and `scanMode` require. */
 export function getSetupSteps(
   bazaar: Pick<Bazaar, 'useLabels' | 'scanMode'>,
   { vendorCount, itemCount, unlabeledCount, memberCount }: Summary,

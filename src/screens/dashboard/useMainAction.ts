@@ -9,7 +9,7 @@ import { useBazaar } from '../../hooks/useBazaar';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { needsItems } from './dashboard.model';
 
-/** Returns the job of a cashier or helper right now. An organizer has the next steps instead. */
+/** Returns the primary action for `role` and `status`, or `undefined` if there is none. */
 export function useMainAction(): Action | undefined {
   const { t } = useTranslation('dashboard');
   const bazaar = useBazaar();

@@ -29,7 +29,7 @@ describe('StartupErrorScreen', () => {
 describe('AppErrorBoundary', () => {
   const renderError = new Error('DateTimePicker failed to render');
 
-  async function failWithOpenCart() {
+  async function triggerRenderError() {
     // React logs every error that a boundary catches.
     const consoleError = jest.spyOn(console, 'error').mockImplementation();
     const services = createFakeServices({ apiUrl: getServer().url });
@@ -47,13 +47,13 @@ describe('AppErrorBoundary', () => {
   }
 
   it('reports the error', async () => {
-    const { errorReporter } = await failWithOpenCart();
+    const { errorReporter } = await triggerRenderError();
 
     expect(errorReporter.reportError).toHaveBeenCalledWith(renderError, 'render');
   });
 
   it('leads back to the intact cart', async () => {
-    await failWithOpenCart();
+    await triggerRenderError();
 
     await pressButton('Continue');
 

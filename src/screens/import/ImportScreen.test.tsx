@@ -41,14 +41,14 @@ describe('Import', () => {
     expect(String(actual.body)).toBe(PASTED_TEXT);
   });
 
-  it('names a bad row with its cause, and offers no import', async () => {
-    const badRow = {
+  it('shows the error of an invalid row', async () => {
+    const invalidRow = {
       rowNumber: 3,
       description: 'Schal',
       errorCode: 'price_invalid_step',
       errorValue: '4,55',
     };
-    await renderImport({ rows: [validRow, badRow], errorCount: 1 });
+    await renderImport({ rows: [validRow, invalidRow], errorCount: 1 });
 
     await previewPastedText();
 
@@ -70,7 +70,7 @@ describe('Import', () => {
     expect(await screen.findByRole('button', { name: 'Import 2 items' })).toBeVisible();
   });
 
-  it('names a missing column', async () => {
+  it('shows the column of a file_column_missing error', async () => {
     getServer().refuseCalls(IMPORT_ROUTE, 422, 'file_column_missing', {
       errors: [{ field: 'priceCents', code: 'required' }],
     });

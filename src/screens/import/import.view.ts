@@ -14,8 +14,8 @@ export function getFileErrorMessage(error: unknown): string {
   const columns = getFieldErrors(error)
     .map(({ field }) => i18n.t(`import:columns.${field}`, { defaultValue: field }))
     .join(', ');
-  const namesColumns = code === 'file_column_missing' || code === 'file_column_ambiguous';
-  return namesColumns && columns !== ''
+  const isColumnError = code === 'file_column_missing' || code === 'file_column_ambiguous';
+  return isColumnError && columns !== ''
     ? i18n.t(`import:fileErrors.${code}`, { columns })
     : getErrorMessage(error);
 }

@@ -96,7 +96,7 @@ describe('Item form', () => {
     expect(getServer().getRequests(UPDATE_ROUTE)).toEqual([]);
   });
 
-  it('says that a repriced item needs a new label', async () => {
+  it('shows the new-label warning after a price change', async () => {
     const { jacket } = await renderItems();
     getServer().seedResponse(UPDATE_ROUTE, { body: { ...jacket, status: 'registered' } });
 

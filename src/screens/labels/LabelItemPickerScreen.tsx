@@ -10,7 +10,7 @@ import { useOpenTab } from '../../hooks/useOpenTab';
 import type { StackScreenProps } from '../../types/navigation';
 import { isItemForSale } from '../items/item.model';
 
-/** Passes the ticked items to the `destination` route. */
+/** Passes the selected items to the `destination` route. */
 export function LabelItemPickerScreen({
   navigation,
   route,

@@ -26,7 +26,7 @@ export interface LabelJob {
   selectLayout: (layoutId: string) => void;
   setStartIndex: (startIndex: number) => void;
   /** Selects the previewed items by id, because generating the PDF takes them out of "New". */
-  pinItems: () => void;
+  selectPreviewedItems: () => void;
 }
 
 interface LabelJobQuery {
@@ -41,7 +41,7 @@ export function useLabelJob(routeName: LabelRouteName, selection: LabelSelection
   const isOnline = useIsOnline();
   const [selectedScope, setSelectedScope] = useState<'new' | 'all'>();
   const [startIndex, setStartIndex] = useState(0);
-  const [pinnedItemIds, setPinnedItemIds] = useState<string[]>();
+  const [printedItemIds, setPrintedItemIds] = useState<string[]>();
 
   const countsQuery = useItemCounts(selection.vendorId);
   const layoutsQuery = useLabelLayouts();
@@ -88,8 +88,8 @@ export function useLabelJob(routeName: LabelRouteName, selection: LabelSelection
     updatePreferences({ layoutId: nextLayoutId });
   }
 
-  function pinItems(): void {
-    setPinnedItemIds(preview?.itemIds);
+  function selectPreviewedItems(): void {
+    setPrintedItemIds(preview?.itemIds);
     navigation.setParams({ itemIds: preview?.itemIds });
   }
 
@@ -104,11 +104,11 @@ export function useLabelJob(routeName: LabelRouteName, selection: LabelSelection
     startIndex,
     preview,
     isPreviewStale: previewQuery.isPlaceholderData,
-    isRepeat: scope === 'chosen' && selection.itemIds === pinnedItemIds,
+    isRepeat: scope === 'chosen' && selection.itemIds === printedItemIds,
     selectScope,
     selectLayout,
     setStartIndex,
-    pinItems,
+    selectPreviewedItems,
   };
   return { data, error, refetch };
 }

@@ -9,13 +9,13 @@ import {
 } from '../../../dev/testing/checkout';
 import { pressButton, setUpMemoryServer } from '../../../dev/testing/renderApp';
 
-const server = setUpMemoryServer();
+const getServer = setUpMemoryServer();
 
 describe('Item lookup', () => {
   it('shows a helper the status, vendor and sale time of a scanned item offline', async () => {
-    const { bazaar, jacket } = seedCatalog(server(), { role: 'helper' });
-    server().seedSale(bazaar.id, [jacket], { createdAt: '2026-03-14T09:42:00Z' });
-    await setOffline(await renderWithCatalog(server(), bazaar, 'Lookup'), true);
+    const { bazaar, jacket } = seedCatalog(getServer(), { role: 'helper' });
+    getServer().seedSale(bazaar.id, [jacket], { createdAt: '2026-03-14T09:42:00Z' });
+    await setOffline(await renderWithCatalog(getServer(), bazaar, 'Lookup'), true);
 
     scanText('0042017');
 
@@ -25,20 +25,20 @@ describe('Item lookup', () => {
   });
 
   it('follows a later sale of a typed item', async () => {
-    const { bazaar, jacket } = seedCatalog(server());
-    await renderWithCatalog(server(), bazaar, 'Lookup');
+    const { bazaar, jacket } = seedCatalog(getServer());
+    await renderWithCatalog(getServer(), bazaar, 'Lookup');
     await pressButton('Type code');
     await pressKeys('0042017');
     await pressButton('Look up');
     await screen.findByText('Labeled');
 
-    server().seedSale(bazaar.id, [jacket]);
+    getServer().seedSale(bazaar.id, [jacket]);
 
     expect(await screen.findByText('Sold')).toBeOnTheScreen();
   });
 
   it('names an unknown code', async () => {
-    await renderWithCatalog(server(), seedCatalog(server()).bazaar, 'Lookup');
+    await renderWithCatalog(getServer(), seedCatalog(getServer()).bazaar, 'Lookup');
 
     scanText('0042999');
 

@@ -26,7 +26,7 @@ export function LookupScreen(): ReactElement {
         <CodeInput
           submitLabel={t('submit')}
           onCode={recordScan}
-          onUnreadable={() => {
+          onUnreadableScan={() => {
             recordScan(null);
           }}
         />

@@ -15,12 +15,12 @@ import {
   setUpMemoryServer,
 } from '../../../dev/testing/renderApp';
 
-const server = setUpMemoryServer();
+const getServer = setUpMemoryServer();
 
 /** Opens Payment with a total of 4.50. */
 async function renderPayment() {
-  const { bazaar, jacket } = seedCatalog(server());
-  const services = await renderRegister(server(), bazaar);
+  const { bazaar, jacket } = seedCatalog(getServer());
+  const services = await renderRegister(getServer(), bazaar);
   await addItem(jacket);
   await pressButton('Pay cash');
   return { bazaar, services };
@@ -57,7 +57,7 @@ describe('Payment', () => {
     const { bazaar } = await renderPayment();
     await pressKeys('5');
 
-    server().updateBazaar(bazaar.id, { status: 'closed' });
+    getServer().updateBazaar(bazaar.id, { status: 'closed' });
 
     expect(await screen.findByText('Sale closed')).toBeOnTheScreen();
     expect(screen.getByLabelText('Complete sale')).toBeDisabled();
@@ -117,6 +117,6 @@ describe('Payment', () => {
     await pressButton('Complete sale');
 
     await screen.findByText('Synced');
-    expect(server().records.sales).toMatchObject([{ totalCents: 450, changeCents: 50 }]);
+    expect(getServer().records.sales).toMatchObject([{ totalCents: 450, changeCents: 50 }]);
   });
 });

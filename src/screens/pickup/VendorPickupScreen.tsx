@@ -39,7 +39,7 @@ function VendorPickup({ vendor }: { vendor: VendorSummary }): ReactElement {
       toolbar={
         hasItems && (
           <>
-            <CodeInput onCode={pickup.scanCode} onUnreadable={pickup.refuseScan} />
+            <CodeInput onCode={pickup.scanCode} onUnreadableScan={pickup.refuseScan} />
             {lastScan && <ScanResultBanner scan={lastScan} onDismiss={pickup.dismissScan} />}
           </>
         )

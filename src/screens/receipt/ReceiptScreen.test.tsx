@@ -10,11 +10,11 @@ import {
 } from '../../../dev/testing/checkout';
 import { pressButton, setUpMemoryServer } from '../../../dev/testing/renderApp';
 
-const server = setUpMemoryServer();
+const getServer = setUpMemoryServer();
 
 async function renderOfflineReceipt() {
-  const { bazaar, jacket } = seedCatalog(server());
-  const services = await renderRegister(server(), bazaar);
+  const { bazaar, jacket } = seedCatalog(getServer());
+  const services = await renderRegister(getServer(), bazaar);
   await setOffline(services, true);
   await addItem(jacket);
   await payExactAmount();

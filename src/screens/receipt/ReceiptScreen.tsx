@@ -63,7 +63,7 @@ export function ReceiptScreen({ navigation, route }: StackScreenProps<'Receipt'>
             submitLabel={t('addToCart')}
             isCameraHidden
             onCode={cartInput.addCode}
-            onUnreadable={cartInput.refuseUnreadable}
+            onUnreadableScan={cartInput.refuseUnreadableScan}
           />
         </>
       }

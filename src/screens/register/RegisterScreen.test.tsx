@@ -16,12 +16,12 @@ import {
 } from '../../../dev/testing/renderApp';
 import * as lineView from './line.view';
 
-const server = setUpMemoryServer();
+const getServer = setUpMemoryServer();
 
 describe('the cart', () => {
-  it('puts a removed line back', async () => {
-    const { bazaar, jacket } = seedCatalog(server());
-    await renderRegister(server(), bazaar);
+  it('restores a removed line', async () => {
+    const { bazaar, jacket } = seedCatalog(getServer());
+    await renderRegister(getServer(), bazaar);
     await addItem(jacket);
     await pressButton('Remove Rain jacket');
     await screen.findByLabelText('0 items, total €0.00');
@@ -32,8 +32,8 @@ describe('the cart', () => {
   });
 
   it('changes the price of a line with allowPriceOverride', async () => {
-    const { bazaar, bike } = seedCatalog(server(), { allowPriceOverride: true });
-    await renderRegister(server(), bazaar);
+    const { bazaar, bike } = seedCatalog(getServer(), { allowPriceOverride: true });
+    await renderRegister(getServer(), bazaar);
     await addItem(bike);
 
     await pressButton('Change the price of Balance bike');
@@ -45,8 +45,8 @@ describe('the cart', () => {
   });
 
   it('offers no price change by default', async () => {
-    const { bazaar, bike } = seedCatalog(server());
-    await renderRegister(server(), bazaar);
+    const { bazaar, bike } = seedCatalog(getServer());
+    await renderRegister(getServer(), bazaar);
 
     await addItem(bike);
 
@@ -55,9 +55,9 @@ describe('the cart', () => {
 
   describe('with 200 lines', () => {
     async function renderFullCart() {
-      const catalog = seedCatalog(server());
-      const items = Array.from({ length: 200 }, () => server().seedItem(catalog.bazaar.id));
-      await renderRegister(server(), catalog.bazaar);
+      const catalog = seedCatalog(getServer());
+      const items = Array.from({ length: 200 }, () => getServer().seedItem(catalog.bazaar.id));
+      await renderRegister(getServer(), catalog.bazaar);
       items.forEach(({ code }) => scanText(code));
       await screen.findByText('200 items');
       return catalog;
@@ -85,7 +85,7 @@ describe('the cart', () => {
 
 describe('no-code mode', () => {
   async function typeLine(vendorNumber: string, price: string) {
-    await renderRegister(server(), seedCatalog(server(), { scanMode: 'none' }).bazaar);
+    await renderRegister(getServer(), seedCatalog(getServer(), { scanMode: 'none' }).bazaar);
     await pressKeys(vendorNumber);
     await pressButton('Next');
     await pressKeys(price);
@@ -107,7 +107,7 @@ describe('no-code mode', () => {
     expect(await screen.findByLabelText('Total €3.00')).toBeOnTheScreen();
   });
 
-  it('names the step for a price that is no multiple of it', async () => {
+  it('shows the step for a price that is no multiple of it', async () => {
     await typeLine('42', '4.55');
 
     await pressButton('Add');
@@ -128,14 +128,14 @@ describe('no-code mode', () => {
 
 describe('the register', () => {
   it('waits for the sale to open', async () => {
-    await renderRegister(server(), seedCatalog(server(), { status: 'setup' }).bazaar);
+    await renderRegister(getServer(), seedCatalog(getServer(), { status: 'setup' }).bazaar);
 
     expect(await screen.findByText('The sale is not open yet')).toBeOnTheScreen();
   });
 
   it('shows the progress of the first catalog download', async () => {
-    server().delayCalls('GET /bazaars/:bazaarId/catalog', new Promise(() => undefined));
-    await renderApp(server(), seedCatalog(server()));
+    getServer().delayCalls('GET /bazaars/:bazaarId/catalog', new Promise(() => undefined));
+    await renderApp(getServer(), seedCatalog(getServer()));
 
     await openDestination('Register');
 
@@ -143,7 +143,7 @@ describe('the register', () => {
   });
 
   it('keeps the screen awake until another tab opens', async () => {
-    const { wakeLock } = await renderRegister(server());
+    const { wakeLock } = await renderRegister(getServer());
     expect(wakeLock.acquireLock).toHaveBeenCalledTimes(1);
 
     await openDestination('Overview');
@@ -152,7 +152,7 @@ describe('the register', () => {
   });
 
   it('reports its float and its closing count', async () => {
-    await renderRegister(server());
+    await renderRegister(getServer());
 
     await pressButton('Register options');
     await pressButton('Enter the float');
@@ -164,15 +164,17 @@ describe('the register', () => {
     await pressButton('Save count and close');
 
     const expected = [{ floatCents: 15_000, countedCents: 14_950, isSyncComplete: true }];
-    await waitFor(() => expect(server().records.registers).toMatchObject(expected));
+    await waitFor(() => expect(getServer().records.registers).toMatchObject(expected));
   });
 
-  it('sells after being reopened offline only once the server knows', async () => {
-    const services = await renderRegister(server());
+  it('sells after an offline reopening only once the server acknowledges isSelling', async () => {
+    const services = await renderRegister(getServer());
     await pressButton('Register options');
     await pressButton(/Close this register/);
     await pressButton('Close without counting');
-    await waitFor(() => expect(server().records.registers).toMatchObject([{ isSelling: false }]));
+    await waitFor(() =>
+      expect(getServer().records.registers).toMatchObject([{ isSelling: false }]),
+    );
     await setOffline(services, true);
 
     await pressButton('Reopen register');

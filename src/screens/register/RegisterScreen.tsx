@@ -55,7 +55,7 @@ export function RegisterScreen(): ReactElement {
             submitLabel={t('addToCart')}
             isScannerPaused={nameSheet.isOpen}
             onCode={cartInput.addCode}
-            onUnreadable={cartInput.refuseUnreadable}
+            onUnreadableScan={cartInput.refuseUnreadableScan}
           />
           <RefusalNotice cartInput={cartInput} />
         </ScrollView>

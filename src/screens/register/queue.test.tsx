@@ -16,12 +16,12 @@ import {
   setUpMemoryServer,
 } from '../../../dev/testing/renderApp';
 
-const server = setUpMemoryServer();
+const getServer = setUpMemoryServer();
 
 describe('the sale queue on screen', () => {
   it('sells after a cold start without a network', async () => {
-    const { bazaar, jacket } = seedCatalog(server());
-    const services = await renderRegister(server(), bazaar);
+    const { bazaar, jacket } = seedCatalog(getServer());
+    const services = await renderRegister(getServer(), bazaar);
     await setOffline(services, true);
     await restartApp(services);
     await openDestination('Register');
@@ -32,20 +32,20 @@ describe('the sale queue on screen', () => {
   });
 
   it('keeps a cart of 120 lines and two pending sales through a 401 and a restart', async () => {
-    const { bazaar, jacket, boots } = seedCatalog(server());
-    const items = Array.from({ length: 120 }, () => server().seedItem(bazaar.id));
-    const services = await renderRegister(server(), bazaar);
+    const { bazaar, jacket, boots } = seedCatalog(getServer());
+    const items = Array.from({ length: 120 }, () => getServer().seedItem(bazaar.id));
+    const services = await renderRegister(getServer(), bazaar);
     await setOffline(services, true);
     await sellItem(jacket);
     await sellItem(boots);
     items.forEach(({ code }) => scanText(code));
     await screen.findByText('120 items');
 
-    server().records.usersByToken.clear();
+    getServer().records.usersByToken.clear();
     await setOffline(services, false);
     await screen.findByLabelText('E-mail');
     await restartApp(services);
-    await fillField('E-mail', server().seedUser().user.email);
+    await fillField('E-mail', getServer().seedUser().user.email);
     await fillField('Password', DEFAULT_PASSWORD);
     await pressButton('Sign in');
     await pressButton(/Spring Kids Sale/);
@@ -53,16 +53,16 @@ describe('the sale queue on screen', () => {
 
     expect(await screen.findByText('120 items')).toBeOnTheScreen();
     const expected = [{ totalCents: 450 }, { totalCents: 300 }];
-    await waitFor(() => expect(server().records.sales).toMatchObject(expected));
+    await waitFor(() => expect(getServer().records.sales).toMatchObject(expected));
   });
 
   it('leads from the banner to a refused sale, which syncs on another attempt', async () => {
-    const { bazaar, jacket } = seedCatalog(server());
-    await renderRegister(server(), bazaar);
-    server().refuseCalls('POST /sales', 422, 'validation_failed');
+    const { bazaar, jacket } = seedCatalog(getServer());
+    await renderRegister(getServer(), bazaar);
+    getServer().refuseCalls('POST /sales', 422, 'validation_failed');
     await sellItem(jacket);
     await pressButton(/The server refused 1 sale/);
-    server().clearFaults();
+    getServer().clearFaults();
 
     await pressButton('Try again');
 
@@ -70,9 +70,9 @@ describe('the sale queue on screen', () => {
   });
 
   it('says why uploads are paused', async () => {
-    const { bazaar, jacket } = seedCatalog(server());
-    await renderRegister(server(), bazaar);
-    server().refuseCalls('POST /sales', 422, 'bazaar_not_open');
+    const { bazaar, jacket } = seedCatalog(getServer());
+    await renderRegister(getServer(), bazaar);
+    getServer().refuseCalls('POST /sales', 422, 'bazaar_not_open');
 
     await sellItem(jacket);
 

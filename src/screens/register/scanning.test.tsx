@@ -12,7 +12,7 @@ import {
 import { createFakeServices } from '../../../dev/testing/fakeServices';
 import { pressButton, setUpMemoryServer } from '../../../dev/testing/renderApp';
 
-const server = setUpMemoryServer();
+const getServer = setUpMemoryServer();
 
 describe('laser scanning', () => {
   it.each([
@@ -22,7 +22,7 @@ describe('laser scanning', () => {
     ['CR LF, with clear() ignored', ['0042017', '0042017', '00420170042018', '00420170042018']],
     ['LF as a character', ['0042017\n0042018\n']],
   ])('adds two scans with no render between them, ended by %s', async (_, submissions) => {
-    await renderRegister(server());
+    await renderRegister(getServer());
     const { onSubmitEditing } = screen.getByLabelText('Scanner input').props;
 
     act(() => submissions.forEach((text) => onSubmitEditing({ nativeEvent: { text } })));
@@ -32,7 +32,7 @@ describe('laser scanning', () => {
   });
 
   it.each([']C00042017', "àà'éà&è", '٠٠٤٢٠١٧'])('adds 0042017 for the scan %s', async (text) => {
-    await renderRegister(server());
+    await renderRegister(getServer());
 
     scanText(text);
 
@@ -40,7 +40,7 @@ describe('laser scanning', () => {
   });
 
   it('shows the item of a short code from a hardware keyboard before adding it', async () => {
-    await renderRegister(server());
+    await renderRegister(getServer());
 
     scanText('42-17');
 
@@ -49,7 +49,7 @@ describe('laser scanning', () => {
   });
 
   it('requests the focus again on returning from the background', async () => {
-    await renderRegister(server());
+    await renderRegister(getServer());
     fireEvent(screen.getByLabelText('Scanner input'), 'focus');
     const focusInput = jest.mocked(TextInput.prototype.focus).mockClear();
     const { calls } = jest.mocked(AppState.addEventListener).mock;
@@ -60,8 +60,8 @@ describe('laser scanning', () => {
   });
 
   it('announces an added line', async () => {
-    const { bazaar, jacket } = seedCatalog(server());
-    await renderRegister(server(), bazaar);
+    const { bazaar, jacket } = seedCatalog(getServer());
+    await renderRegister(getServer(), bazaar);
 
     await addItem(jacket);
 
@@ -71,7 +71,7 @@ describe('laser scanning', () => {
   });
 
   it('plays different feedback for an accepted and a refused scan', async () => {
-    const { scanFeedback } = await renderRegister(server());
+    const { scanFeedback } = await renderRegister(getServer());
 
     scanText('0042017');
     scanText('0042017');
@@ -88,10 +88,10 @@ describe('laser scanning', () => {
     ['an unknown code', '0042999', 'No item with code 0042999 was found.'],
     ['a manufacturer’s barcode', '4006381333931', /not a bazaar label/],
   ])('refuses %s', async (_, text, expected) => {
-    const { bazaar, jacket, boots } = seedCatalog(server());
-    server().seedSale(bazaar.id, [jacket]);
-    server().updateItem(boots.id, { status: 'withdrawn' });
-    await renderRegister(server(), bazaar);
+    const { bazaar, jacket, boots } = seedCatalog(getServer());
+    getServer().seedSale(bazaar.id, [jacket]);
+    getServer().updateItem(boots.id, { status: 'withdrawn' });
+    await renderRegister(getServer(), bazaar);
 
     scanText(text);
 
@@ -102,10 +102,10 @@ describe('laser scanning', () => {
 
 describe('an item that is newer than the catalog', () => {
   it('is fetched and added online', async () => {
-    const { bazaar } = seedCatalog(server());
-    await renderRegister(server(), bazaar);
-    server().refuseCalls('GET /bazaars/:bazaarId/catalog', 429, 'rate_limited');
-    server().seedItem(bazaar.id, { code: '0042019', priceCents: 600 });
+    const { bazaar } = seedCatalog(getServer());
+    await renderRegister(getServer(), bazaar);
+    getServer().refuseCalls('GET /bazaars/:bazaarId/catalog', 429, 'rate_limited');
+    getServer().seedItem(bazaar.id, { code: '0042019', priceCents: 600 });
 
     scanText('0042019');
 
@@ -113,7 +113,7 @@ describe('an item that is newer than the catalog', () => {
   });
 
   it('can be sold offline as a manual line for its vendor', async () => {
-    await setOffline(await renderRegister(server()), true);
+    await setOffline(await renderRegister(getServer()), true);
 
     scanText('0042019');
     await pressButton('Enter a price for vendor 42');
@@ -127,7 +127,7 @@ describe('an item that is newer than the catalog', () => {
 
 describe('camera scanning', () => {
   it('adds one line for 30 reads with one misread', async () => {
-    await renderRegister(server(), seedCatalog(server(), { scanMode: 'camera' }).bazaar);
+    await renderRegister(getServer(), seedCatalog(getServer(), { scanMode: 'camera' }).bazaar);
     await pressButton('Scan');
     const { onCodeScanned } = (await screen.findByTestId('viewfinder')).props;
 
@@ -141,7 +141,7 @@ describe('camera scanning', () => {
   });
 
   it('turns the torch on', async () => {
-    await renderRegister(server(), seedCatalog(server(), { scanMode: 'camera' }).bazaar);
+    await renderRegister(getServer(), seedCatalog(getServer(), { scanMode: 'camera' }).bazaar);
     await pressButton('Scan');
 
     await pressButton('Turn torch on');
@@ -151,11 +151,11 @@ describe('camera scanning', () => {
 
   describe('without the permission', () => {
     async function renderDeniedCamera() {
-      const services = createFakeServices({ apiUrl: server().url });
+      const services = createFakeServices({ apiUrl: getServer().url });
       services.camera.getPermission.mockResolvedValue('denied');
       return renderRegister(
-        server(),
-        seedCatalog(server(), { scanMode: 'camera' }).bazaar,
+        getServer(),
+        seedCatalog(getServer(), { scanMode: 'camera' }).bazaar,
         services,
       );
     }
@@ -180,7 +180,7 @@ describe('camera scanning', () => {
 
 describe('entry without a scan', () => {
   it('adds a code from the keypad after showing its description and price', async () => {
-    await renderRegister(server());
+    await renderRegister(getServer());
     await pressButton('Type code');
 
     await pressKeys('42/17');
@@ -192,10 +192,14 @@ describe('entry without a scan', () => {
   });
 
   it('finds the item of a torn label offline, by vendor and description', async () => {
-    const { bazaar } = seedCatalog(server());
-    server().seedItem(bazaar.id, { code: '0042001', description: 'Regenjacke', priceCents: 700 });
-    server().seedItem(bazaar.id, { code: '0009002', description: 'Strickjacke' });
-    await setOffline(await renderRegister(server(), bazaar), true);
+    const { bazaar } = seedCatalog(getServer());
+    getServer().seedItem(bazaar.id, {
+      code: '0042001',
+      description: 'Regenjacke',
+      priceCents: 700,
+    });
+    getServer().seedItem(bazaar.id, { code: '0009002', description: 'Strickjacke' });
+    await setOffline(await renderRegister(getServer(), bazaar), true);
 
     await pressButton('Find item');
     await pressButton('Vendor');

@@ -18,7 +18,7 @@ export interface CartInput {
   refusal: (Refusal & { sequence: number }) | null;
   dismissRefusal: () => void;
   addCode: (code: string) => void;
-  refuseUnreadable: () => void;
+  refuseUnreadableScan: () => void;
   /** Resolves to whether the line was added. An unknown vendor needs the user's confirmation. */
   addManualLine: (line: ManualLine) => Promise<boolean>;
 }
@@ -83,7 +83,7 @@ export function useCartInput(onLineAdded?: () => void): CartInput {
       setRefusal(null);
     },
     addCode: (code) => void addCode(code).catch(reportFailure),
-    refuseUnreadable: () => void reportResult({ outcome: 'unreadable' }),
+    refuseUnreadableScan: () => void reportResult({ outcome: 'unreadable' }),
     addManualLine: (line) => addManualLine(line).catch(reportFailure),
   };
 }

@@ -3,11 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { pressButton, renderApp, setUpMemoryServer } from '../../../dev/testing/renderApp';
 import type { RegisterDetail } from '../../api/generated';
 
-const server = setUpMemoryServer();
+const getServer = setUpMemoryServer();
 
 describe('Registers', () => {
   it('shows the expected cash, the counted cash and their difference', async () => {
-    const bazaar = server().seedBazaar({ status: 'open' });
+    const bazaar = getServer().seedBazaar({ status: 'open' });
     const register: RegisterDetail = {
       id: 'register',
       bazaarId: bazaar.id,
@@ -27,10 +27,10 @@ describe('Registers', () => {
       countedCents: 11_950,
       differenceCents: -50,
     };
-    server().seedResponse('GET /bazaars/:bazaarId/registers', {
+    getServer().seedResponse('GET /bazaars/:bazaarId/registers', {
       body: { data: [register], nextCursor: null },
     });
-    await renderApp(server(), { bazaar });
+    await renderApp(getServer(), { bazaar });
 
     await pressButton(/Gym/);
 

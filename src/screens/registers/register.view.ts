@@ -20,12 +20,15 @@ export function getRegisterName({ deviceName }: { deviceName: string }): string 
 
 /** Returns `164 sales · €5,212.00`, summed over `registers`. */
 export function describeRevenue(registers: RegisterDetail[], formatter: Formatter): string {
-  const count = registers.reduce((sum, register) => sum + register.completedSaleCount, 0);
+  const saleCount = registers.reduce((sum, register) => sum + register.completedSaleCount, 0);
   const revenueCents = registers.reduce((sum, register) => sum + register.revenueCents, 0);
-  return joinCaption(i18n.t('counts.sales', { count }), formatter.formatAmount(revenueCents));
+  return joinCaption(
+    i18n.t('counts.sales', { count: saleCount }),
+    formatter.formatAmount(revenueCents),
+  );
 }
 
-/** Includes failed polls, so that a saved list stops calling its registers synced. */
+/** Includes `errorUpdatedAt`, so that a cached list's heartbeats exceed `HEARTBEAT_TIMEOUT_MS`. */
 export function getPollTime(query: { dataUpdatedAt: number; errorUpdatedAt: number }): number {
   return Math.max(query.dataUpdatedAt, query.errorUpdatedAt);
 }

@@ -10,12 +10,12 @@ import {
 } from '../../../dev/testing/checkout';
 import { openDestination, pressButton, setUpMemoryServer } from '../../../dev/testing/renderApp';
 
-const server = setUpMemoryServer();
+const getServer = setUpMemoryServer();
 
 describe('Sales history for a cashier', () => {
   it('opens a sale offline, with its receipt and without a void', async () => {
-    const { bazaar, jacket } = seedCatalog(server());
-    await setOffline(await renderRegister(server(), bazaar), true);
+    const { bazaar, jacket } = seedCatalog(getServer());
+    await setOffline(await renderRegister(getServer(), bazaar), true);
     await sellItem(jacket);
 
     await openDestination('Sales');
@@ -29,10 +29,10 @@ describe('Sales history for a cashier', () => {
 
 describe('another register’s sale, for an organizer', () => {
   async function renderSale({ isSettled = false } = {}) {
-    const catalog = seedCatalog(server(), { role: 'organizer' });
-    server().seedSale(catalog.bazaar.id, [catalog.jacket, catalog.bike]);
-    server().records.sales[0].isSettled = isSettled;
-    await renderWithCatalog(server(), catalog.bazaar, 'Sales history');
+    const catalog = seedCatalog(getServer(), { role: 'organizer' });
+    getServer().seedSale(catalog.bazaar.id, [catalog.jacket, catalog.bike]);
+    getServer().records.sales[0].isSettled = isSettled;
+    await renderWithCatalog(getServer(), catalog.bazaar, 'Sales history');
     fireEvent.press(await screen.findByText('All registers'));
     await pressButton(/2 items/);
     return catalog;
@@ -41,7 +41,7 @@ describe('another register’s sale, for an organizer', () => {
   async function submitCorrection() {
     await pressButton('Void and correct');
     await screen.findByText('Show the original');
-    return server().records.sales.find(({ replacesSaleId }) => replacesSaleId)?.lines;
+    return getServer().records.sales.find(({ replacesSaleId }) => replacesSaleId)?.lines;
   }
 
   it('keeps the other lines when one item is returned', async () => {

@@ -62,7 +62,7 @@ describe('Settings', () => {
     expect(await screen.findByRole('tab', { name: 'Kasse' })).toBeVisible();
   });
 
-  it('signs out with no question while online and synced', async () => {
+  it('signs out without a confirmation while online and synced', async () => {
     await openSettings();
 
     await pressButton('Sign out');
@@ -109,7 +109,7 @@ describe('Account deletion', () => {
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
   });
 
-  it('names a wrong password', async () => {
+  it('shows the invalid_password error', async () => {
     getServer().refuseCalls('DELETE /me', 422, 'invalid_password');
 
     await submitDeletion();
@@ -117,7 +117,7 @@ describe('Account deletion', () => {
     expect(await screen.findByText('That is not your password.')).toBeVisible();
   });
 
-  it('tells the only organizer of a running bazaar what to do first', async () => {
+  it('shows the last_organizer error', async () => {
     getServer().refuseCalls('DELETE /me', 409, 'last_organizer');
 
     await submitDeletion();

@@ -11,7 +11,7 @@ import type { StackScreenProps } from '../../types/navigation';
 import { DetailEntryRow } from './components/DetailEntryRow';
 import { PaymentButtons } from './components/PaymentButtons';
 import { SettlementSummary } from './components/SettlementSummary';
-import { getDetailEntries, getPayeeName } from './settlement.view';
+import { getDetailEntries, getSettlementVendorName } from './settlement.view';
 
 export function SettlementDetailScreen({
   route,
@@ -51,7 +51,7 @@ export function SettlementDetailScreen({
     <ListScreen
       layout="stack"
       title={title}
-      subtitle={settlement ? getPayeeName(settlement) : null}
+      subtitle={settlement ? getSettlementVendorName(settlement) : null}
       actions={
         settlement && (
           <>

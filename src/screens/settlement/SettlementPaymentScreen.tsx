@@ -19,7 +19,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import type { StackScreenProps } from '../../types/navigation';
 import { parseCents } from '../../utils/amount';
 import { createAmountSchema } from '../../utils/fieldSchemas';
-import { getPayeeName } from './settlement.view';
+import { getSettlementVendorName } from './settlement.view';
 
 const PAYMENT_LIMITS = { minCents: 0, maxCents: 2_000_000_000, stepCents: 1 };
 
@@ -43,7 +43,7 @@ function PaymentForm({ settlement }: { settlement: Settlement }): ReactElement {
 
   return (
     <FormScreen
-      title={getPayeeName(settlement)}
+      title={getSettlementVendorName(settlement)}
       subtitle={t('detail.vendor', { number: settlement.vendorNumber })}
       form={form}
       submitLabel={t('payment.action')}

@@ -9,7 +9,7 @@ import {
 } from '../../../dev/testing/renderApp';
 import { createSettlement, createSettlementList } from '../../../dev/testing/settlementFixtures';
 
-const SETTLEMENTS = '/bazaars/:bazaarId/settlements';
+const SETTLEMENTS_PATH = '/bazaars/:bazaarId/settlements';
 const incompleteRegister = {
   id: 'register-gym',
   deviceName: 'Gym',
@@ -29,11 +29,11 @@ const getServer = setUpMemoryServer();
 async function openList({ settlement = createSettlement(), registers = [], ...overrides } = {}) {
   const server = getServer();
   const list = createSettlementList(settlement, overrides);
-  server.seedResponse(`GET ${SETTLEMENTS}`, { body: list });
-  server.seedResponse(`GET ${SETTLEMENTS}/${settlement.id}`, { body: settlement });
-  server.seedResponse(`GET ${SETTLEMENTS}/cash-breakdown`, { body: settlement.cashBreakdown });
-  server.seedResponse(`POST ${SETTLEMENTS}/finalize`, { body: list });
-  server.seedResponse(`PUT ${SETTLEMENTS}/:id/payment`, { body: settlement });
+  server.seedResponse(`GET ${SETTLEMENTS_PATH}`, { body: list });
+  server.seedResponse(`GET ${SETTLEMENTS_PATH}/${settlement.id}`, { body: settlement });
+  server.seedResponse(`GET ${SETTLEMENTS_PATH}/cash-breakdown`, { body: settlement.cashBreakdown });
+  server.seedResponse(`POST ${SETTLEMENTS_PATH}/finalize`, { body: list });
+  server.seedResponse(`PUT ${SETTLEMENTS_PATH}/:id/payment`, { body: settlement });
   server.seedResponse('GET /bazaars/:bazaarId/registers', {
     body: { data: registers, nextCursor: null },
   });
@@ -86,11 +86,11 @@ test('finalizing sends the id of a register that the organizer ignores', async (
   fireEvent.press(await screen.findByRole('checkbox', { name: /Go on without Gym/ }));
   await pressButton('Finalize now');
 
-  const actual = await waitForRequestBody(`POST ${SETTLEMENTS}/finalize`);
+  const actual = await waitForRequestBody(`POST ${SETTLEMENTS_PATH}/finalize`);
   expect(actual).toEqual({ ignoredRegisterIds: ['register-gym'] });
 });
 
-test("the totals name a difference from the registers' revenue", async () => {
+test('the totals show the difference between grossCents and registerRevenueCents', async () => {
   await openList({ settlement: createSettlement({ grossCents: 4550 }) });
 
   await pressButton(/Totals and cash needed/);
@@ -103,7 +103,7 @@ test('paying for a late sale adds to the amount that was already handed over', a
 
   await pressButton('Mark paid · €3.60');
 
-  const actual = await waitForRequestBody(`PUT ${SETTLEMENTS}/:id/payment`);
+  const actual = await waitForRequestBody(`PUT ${SETTLEMENTS_PATH}/:id/payment`);
   expect(actual).toEqual({ paidCents: 4160 });
 });
 
@@ -115,7 +115,7 @@ test('an ambiguous payment amount is refused at its field', async () => {
   await pressButton('Mark paid');
 
   expect(await screen.findByText(/can be read in two ways/)).toBeOnTheScreen();
-  expect(getServer().getRequests(`PUT ${SETTLEMENTS}/:id/payment`)).toEqual([]);
+  expect(getServer().getRequests(`PUT ${SETTLEMENTS_PATH}/:id/payment`)).toEqual([]);
 });
 
 test('a payout with an EPC payload offers its QR code', async () => {

@@ -21,7 +21,7 @@ export type DetailEntry = { id: string } & (
   | { kind: 'unsoldItem'; item: UnsoldItem }
 );
 
-export function getPayeeName({ vendorName }: Settlement): string {
+export function getSettlementVendorName({ vendorName }: Settlement): string {
   return getVendorName({ name: vendorName });
 }
 

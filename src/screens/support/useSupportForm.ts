@@ -34,12 +34,12 @@ export function useSupportForm(): AppForm<SupportFormValues> {
   const { showToast } = useToast();
   const { appVersion } = useServices().deviceInfo;
   const { draft, saveDraft, clearDraft } = useDraft<SupportDraft>('support');
-  const sending = useSendSupportMessage();
+  const sendMutation = useSendSupportMessage();
   const form: AppForm<SupportFormValues> = useAppForm({
     schema,
     defaultValues: draft?.values ?? emptyValues,
     onSubmit: async (values) => {
-      await sending.mutateAsync({ id: draft?.id, appVersion, ...values });
+      await sendMutation.mutateAsync({ id: draft?.id, appVersion, ...values });
       form.reset(emptyValues);
       clearDraft();
       Keyboard.dismiss();

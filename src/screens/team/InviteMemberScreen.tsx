@@ -70,11 +70,11 @@ function InvitationForm({
 }): ReactElement {
   const { t } = useTranslation('team');
   const bazaar = useBazaar();
-  const inviting = useInviteMember();
+  const inviteMutation = useInviteMember();
   const form = useAppForm({
     schema,
     defaultValues: { invitedEmail: '', role: 'cashier' },
-    onSubmit: (values) => inviting.mutateAsync({ id: createUuid(), ...values }),
+    onSubmit: (values) => inviteMutation.mutateAsync({ id: createUuid(), ...values }),
     onSuccess: onInvited,
     errorFields: { membership_duplicate: 'invitedEmail' },
   });

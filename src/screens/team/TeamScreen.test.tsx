@@ -36,7 +36,7 @@ describe('Team', () => {
     });
   });
 
-  it('names an address that is already on the team', async () => {
+  it('shows the membership_duplicate error', async () => {
     getServer().refuseCalls('POST /bazaars/:bazaarId/memberships', 409, 'membership_duplicate');
 
     await inviteHelper();

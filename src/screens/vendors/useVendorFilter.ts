@@ -6,7 +6,7 @@ import { useCatalogVendor } from '../../hooks/useCatalog';
 import type { VendorSummary } from '../../types/catalog';
 import type { TabScreenProps } from '../../types/navigation';
 
-/** Returns the vendor in a route's parameters, and clears them once that vendor is deleted. */
+/** Returns the vendor of `vendorId`, and clears the route parameters on a 404. */
 export function useVendorFilter(vendorId: string | undefined): VendorSummary | undefined {
   const navigation = useNavigation<TabScreenProps<'Items' | 'Labels'>['navigation']>();
   const { data: vendor, error } = useCatalogVendor(vendorId);

@@ -8,7 +8,7 @@ export const tokenStore: TokenStore = {
   readToken: () => SecureStore.getItemAsync(TOKEN_KEY),
   writeToken: (token) =>
     SecureStore.setItemAsync(TOKEN_KEY, token, {
-      // A backup that is restored to another iPhone does not carry the session along.
+      // Excludes the token from a backup that is restored to another iPhone.
       keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     }),
   deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),

@@ -8,7 +8,7 @@ import { Banner } from '../../../components';
 import { useBazaarSelection } from '../../../hooks/useBazaarSelection';
 import { getErrorMessage } from '../../../i18n/errorMessage';
 
-/** Leads from a bazaar whose stock was carried over to the bazaar that sells it now. */
+/** Links to the bazaar of `nextBazaarId`. */
 export function NextBazaarBanner(): ReactElement | null {
   const { t } = useTranslation('bazaars');
   const { selectBazaar } = useBazaarSelection();

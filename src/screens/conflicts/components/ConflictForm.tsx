@@ -95,7 +95,7 @@ export function ConflictForm({
       <ResolutionChoice
         resolutions={resolutions}
         disputes={candidate.disputes}
-        selected={resolution}
+        selectedResolution={resolution}
         onSelect={setSelectedResolution}
       />
       {children}

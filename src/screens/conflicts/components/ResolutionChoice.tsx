@@ -7,14 +7,14 @@ import type { Dispute, Resolution } from '../conflict.model';
 interface ResolutionChoiceProps {
   resolutions: Resolution[];
   disputes: Dispute[];
-  selected: Resolution;
+  selectedResolution: Resolution;
   onSelect: (resolution: Resolution) => void;
 }
 
 export function ResolutionChoice({
   resolutions,
   disputes,
-  selected,
+  selectedResolution,
   onSelect,
 }: ResolutionChoiceProps): ReactElement {
   const { t } = useTranslation('conflicts');
@@ -30,7 +30,7 @@ export function ResolutionChoice({
           label: t(`resolution.${value}.title`, values),
           description: t(`resolution.${value}.caption`, values),
         }))}
-        value={selected}
+        value={selectedResolution}
         onChange={onSelect}
       />
     </>

@@ -92,7 +92,7 @@ export function SetupChecklist({ summary }: { summary: Summary }): ReactElement 
       <AppButton
         label={t('opening.action')}
         icon={DoorOpen}
-        // An organizer can sell alone, so a missing team does not hold back the emphasis.
+        // The Team step is optional, so the button is primary once the other steps are done.
         variant={nextStep === undefined || nextStep.tab === 'Team' ? 'primary' : 'secondary'}
         size="large"
         isLoading={statusChange.isPending}

@@ -16,7 +16,7 @@ interface ItemFormFieldsProps<Values extends ItemFormValues> {
   quantityField?: ReactElement;
 }
 
-/** The return key leads from the description over the size to the price, and then submits. */
+/** The return key moves the focus from description to size to price, and then submits. */
 export function ItemFormFields<Values extends ItemFormValues>({
   form: { control, setFocus, submitForm },
   autoFocus,

@@ -6,7 +6,7 @@ import { Banner } from '../../../components';
 import { countEntryItems } from '../itemEntry.model';
 import { useStoredEntries } from '../useStoredEntries';
 
-/** Leads to batch entry, which uploads the items that are still only on this device. */
+/** Navigates to batch entry, which lists the items that are still only on this device. */
 export function UnsavedItemsBanner(): ReactElement | null {
   const { t } = useTranslation('items');
   const navigation = useNavigation();

@@ -37,7 +37,7 @@ export function LabelOutputButtons({
     const nameParts = [bazaar.name, t('common:destinations.Labels'), String(vendorNumber ?? '')];
     const sheet = { layoutId: job.layout.id, startIndex: job.startIndex };
     if (job.scope === 'new') {
-      job.pinItems();
+      job.selectPreviewedItems();
     }
     setPendingOutput(output);
     try {

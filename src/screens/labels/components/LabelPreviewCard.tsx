@@ -13,7 +13,7 @@ import type { LabelJob } from '../useLabelJob';
 /** Keeps font sizes near 60 units: a text renderer may round glyph advances to whole units. */
 const UNITS_PER_MM = 20;
 
-function getTranslation({ xMm, yMm }: LabelBar | LabelText): string {
+function getTranslateTransform({ xMm, yMm }: LabelBar | LabelText): string {
   return `translate(${[xMm * UNITS_PER_MM, yMm * UNITS_PER_MM].join(' ')})`;
 }
 
@@ -52,7 +52,7 @@ export function LabelPreviewCard({ job }: { job: LabelJob }): ReactElement {
           {firstLabel.bars.map((bar) => (
             <Rect
               key={bar.xMm}
-              transform={getTranslation(bar)}
+              transform={getTranslateTransform(bar)}
               width={bar.widthMm * UNITS_PER_MM}
               height={bar.heightMm * UNITS_PER_MM}
               fill={colors.ink}
@@ -61,7 +61,7 @@ export function LabelPreviewCard({ job }: { job: LabelJob }): ReactElement {
           {firstLabel.texts.map((text, index) => (
             <Text
               key={index}
-              transform={getTranslation(text)}
+              transform={getTranslateTransform(text)}
               fontSize={text.fontSizeMm * UNITS_PER_MM}
               fontFamily={text.isBold ? fontFamilies.bold : fontFamilies.regular}
               fill={colors.ink}

@@ -7,7 +7,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 /** The longest text that fits a 360 pt screen at the display size. */
 const MAX_DISPLAY_LENGTH = 11;
 
-/** The figure that the cashier says aloud. */
+/** Renders `amount` as the screen's heading, and announces it with `label`. */
 export function HeadlineAmount({ label, amount }: { label: string; amount: string }): ReactElement {
   const description = `${label} ${amount}`;
   useAnnouncement(description);

@@ -27,8 +27,8 @@ export function PickupFooter({ items, onRecord }: PickupFooterProps): ReactEleme
   const { showToast } = useToast();
   const { isOpen, onOpen, onClose } = useDisclosure();
   const remainingItems = items.filter(({ pickupStatus }) => pickupStatus === undefined);
-  const count = remainingItems.length;
-  const checkedCount = items.length - count;
+  const remainingCount = remainingItems.length;
+  const checkedCount = items.length - remainingCount;
   const progressText = t('progress', { checkedCount, itemCount: items.length });
 
   function clearRemainingItems(): void {
@@ -40,7 +40,7 @@ export function PickupFooter({ items, onRecord }: PickupFooterProps): ReactEleme
     onRecord(remainingItems, status);
     showToast({
       tone: 'info',
-      message: t('remaining.recorded', { count, status: t(`status.${status}`) }),
+      message: t('remaining.recorded', { count: remainingCount, status: t(`status.${status}`) }),
       action: { label: t('common:actions.undo'), onPress: clearRemainingItems },
     });
   }
@@ -53,8 +53,8 @@ export function PickupFooter({ items, onRecord }: PickupFooterProps): ReactEleme
           <ProgressBar label={progressText} progress={checkedCount / items.length} />
         </>
       )}
-      {count > 0 ? (
-        <AppButton label={t('remaining.action', { count })} onPress={onOpen} />
+      {remainingCount > 0 ? (
+        <AppButton label={t('remaining.action', { count: remainingCount })} onPress={onOpen} />
       ) : (
         <AppButton
           label={t('common:actions.done')}
@@ -64,7 +64,11 @@ export function PickupFooter({ items, onRecord }: PickupFooterProps): ReactEleme
           }}
         />
       )}
-      <Sheet isOpen={isOpen && count > 0} onClose={onClose} title={t('remaining.title', { count })}>
+      <Sheet
+        isOpen={isOpen && remainingCount > 0}
+        onClose={onClose}
+        title={t('remaining.title', { count: remainingCount })}
+      >
         <RowGroup>
           {PICKUP_STATUSES.map((status) => (
             <Row

@@ -7,7 +7,7 @@ import { AppButton, Columns, QrCode } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
 import { useToast } from '../../../context/ToastContext';
 
-/** A link as a QR code, for a person at the desk, with the buttons that send it. */
+/** Renders `url` as a QR code, with copy and share buttons. */
 export function SharedLink({ url }: { url: string }): ReactElement {
   const { t } = useTranslation(['portal', 'common']);
   const { clipboard, sharing } = useServices();

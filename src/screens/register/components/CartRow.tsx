@@ -31,7 +31,7 @@ export const CartRow = memo(function CartRow({
   );
 });
 
-/** The line that the cashier compares with the item in their hand. */
+/** Renders the most recently added `line` at a larger size. */
 export function NewestLineCard(props: CartRowProps): ReactElement {
   const { t } = useTranslation('register');
   const styles = useStyles();

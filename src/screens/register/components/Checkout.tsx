@@ -30,7 +30,7 @@ export function Checkout({ reader, cartInput, onRename }: CheckoutProps): ReactE
   const isCompact = scanMode === 'none' || reader.cameraState !== 'closed';
 
   async function startPayment(): Promise<void> {
-    // A line that is typed but not yet added would otherwise leave the hall unpaid.
+    // Submits the typed line first, because `totalCents` would otherwise exclude it.
     if (hasTypedLine && !(await form.submitLine())) {
       return;
     }

@@ -18,7 +18,7 @@ interface ManualLineEntryProps {
   isInline?: boolean;
 }
 
-/** One button leads from the vendor number to the price, and then submits the line. */
+/** One button selects the price after the vendor number, and then submits the line. */
 export function ManualLineEntry({
   form,
   submitLabel,

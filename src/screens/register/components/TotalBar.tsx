@@ -26,18 +26,18 @@ export function TotalBar({
   const { t } = useTranslation(['register', 'common']);
   const styles = useStyles();
   const total = useFormatter().formatAmount(totalCents);
-  const items = t('common:counts.items', { count: lineCount });
+  const itemCountText = t('common:counts.items', { count: lineCount });
 
   return (
     <View style={styles.bar}>
       <View
         accessible
         role="summary"
-        aria-label={t('cartTotal', { items, total })}
+        aria-label={t('cartTotal', { items: itemCountText, total })}
         style={styles.total}
       >
         <AppText variant="caption" color="secondary">
-          {items}
+          {itemCountText}
         </AppText>
         <FittedText variant={total.length > MAX_FIGURE_LENGTH ? 'figureSmall' : 'figure'}>
           {total}

@@ -61,7 +61,7 @@ export function BazaarSaleList({
       items={query.data?.data}
       query={query}
       renderItem={(sale) => (
-        <SaleRow sale={createSaleRecord(sale)} source={getRegisterName(sale)} />
+        <SaleRow sale={createSaleRecord(sale)} registerName={getRegisterName(sale)} />
       )}
       emptyState={{
         icon: ReceiptText,

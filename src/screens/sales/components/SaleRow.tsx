@@ -18,10 +18,10 @@ import { SaleBadge } from './SaleBadge';
 interface SaleRowProps {
   sale: LocalSale;
   /** The register's name, in a list of several registers' sales. */
-  source?: string;
+  registerName?: string;
 }
 
-export function SaleRow({ sale, source }: SaleRowProps): ReactElement {
+export function SaleRow({ sale, registerName }: SaleRowProps): ReactElement {
   const { t } = useTranslation(['sales', 'common']);
   const styles = useStyles();
   const navigation = useNavigation();
@@ -37,7 +37,7 @@ export function SaleRow({ sale, source }: SaleRowProps): ReactElement {
         title={formatRecentTime(sale.createdAt, clock.now(), formatter)}
         caption={joinCaption(
           t('common:counts.items', { count: sale.lines.length }),
-          source,
+          registerName,
           sale.replacesSaleId !== null && t('corrected'),
         )}
         amount={formatter.formatAmount(sale.totalCents)}

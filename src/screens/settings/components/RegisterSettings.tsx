@@ -65,13 +65,13 @@ export function RegisterSettings(): ReactElement {
 function ResyncRow(): ReactElement {
   const { t } = useTranslation('settings');
   const { showToast, showError } = useToast();
-  const { resync } = useSyncStatus();
+  const { resyncBazaar } = useSyncStatus();
   const [isStarting, setIsStarting] = useState(false);
 
   async function startResync(): Promise<void> {
     setIsStarting(true);
     try {
-      await resync();
+      await resyncBazaar();
       showToast({ tone: 'success', message: t('resync.started') });
     } catch (error) {
       showError(error);

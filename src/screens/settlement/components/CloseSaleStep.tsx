@@ -11,7 +11,7 @@ import {
   StatusBadge,
   TabScreen,
 } from '../../../components';
-import { useSaleStatusChange } from '../useSaleStatusChange';
+import { useBazaarStatusAction } from '../useBazaarStatusAction';
 import { AmountHeading } from './AmountHeading';
 import { ConflictBanner } from './SettlementBanners';
 import type { StepProps } from './stepProps';
@@ -20,10 +20,10 @@ const STEP_NAMES = ['close', 'check', 'pay'] as const;
 
 export function CloseSaleStep({ header, list }: StepProps): ReactElement {
   const { t } = useTranslation('settlement');
-  const closeSale = useSaleStatusChange('close');
+  const closeAction = useBazaarStatusAction('close');
 
   return (
-    <TabScreen {...header} footer={<AppButton icon={DoorClosed} {...closeSale} />}>
+    <TabScreen {...header} footer={<AppButton icon={DoorClosed} {...closeAction} />}>
       <Card>
         <AmountHeading
           label={t('open.revenue')}

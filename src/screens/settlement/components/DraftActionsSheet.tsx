@@ -7,7 +7,7 @@ import { useGenerateSettlements } from '../../../api/settlements';
 import { Row, RowGroup, Sheet } from '../../../components';
 import { useToast } from '../../../context/ToastContext';
 import { useBazaar } from '../../../hooks/useBazaar';
-import { useSaleStatusChange } from '../useSaleStatusChange';
+import { useBazaarStatusAction } from '../useBazaarStatusAction';
 
 interface DraftActionsSheetProps {
   isOpen: boolean;
@@ -19,7 +19,7 @@ export function DraftActionsSheet({ isOpen, onClose }: DraftActionsSheetProps): 
   const { showToast } = useToast();
   const { nextBazaarId } = useBazaar();
   const generateSettlements = useGenerateSettlements();
-  const reopenSale = useSaleStatusChange('reopen');
+  const reopenAction = useBazaarStatusAction('reopen');
 
   function regenerateDrafts(): void {
     onClose();
@@ -42,11 +42,11 @@ export function DraftActionsSheet({ isOpen, onClose }: DraftActionsSheetProps): 
         {nextBazaarId === undefined && (
           <Row
             icon={DoorOpen}
-            title={reopenSale.label}
+            title={reopenAction.label}
             caption={t('reopen.caption')}
             onPress={() => {
               onClose();
-              reopenSale.onPress();
+              reopenAction.onPress();
             }}
           />
         )}

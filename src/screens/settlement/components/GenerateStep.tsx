@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useGenerateSettlements } from '../../../api/settlements';
 import { AppButton, EmptyState, TabScreen } from '../../../components';
 import { useBazaar } from '../../../hooks/useBazaar';
-import { useSaleStatusChange } from '../useSaleStatusChange';
+import { useBazaarStatusAction } from '../useBazaarStatusAction';
 import { SettlementBanners } from './SettlementBanners';
 import type { StepProps } from './stepProps';
 
@@ -15,7 +15,7 @@ export function GenerateStep({ header, list }: StepProps): ReactElement {
   const navigation = useNavigation();
   const { settlementMode, nextBazaarId } = useBazaar();
   const generateSettlements = useGenerateSettlements();
-  const reopenSale = useSaleStatusChange('reopen');
+  const reopenAction = useBazaarStatusAction('reopen');
   const hasNoVendors = generateSettlements.data?.totals.vendorCount === 0;
 
   const footer = hasNoVendors ? (
@@ -44,7 +44,7 @@ export function GenerateStep({ header, list }: StepProps): ReactElement {
         icon={Calculator}
         title={t('generate.title')}
         message={t(hasNoVendors ? 'noVendors.message' : `generate.${settlementMode}`)}
-        secondaryAction={nextBazaarId === undefined ? reopenSale : undefined}
+        secondaryAction={nextBazaarId === undefined ? reopenAction : undefined}
       />
     </TabScreen>
   );

@@ -9,7 +9,7 @@ import { AppButton, Columns } from '../../../components';
 import { useConfirmation } from '../../../context/ConfirmationContext';
 import { useToast } from '../../../context/ToastContext';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { getPayeeName } from '../settlement.view';
+import { getSettlementVendorName } from '../settlement.view';
 
 export function PaymentButtons({ settlement }: { settlement: Settlement }): ReactElement {
   const { t } = useTranslation('settlement');
@@ -19,7 +19,7 @@ export function PaymentButtons({ settlement }: { settlement: Settlement }): Reac
   const requestConfirmation = useConfirmation();
   const { id: settlementId, status, paidCents, outstandingCents } = settlement;
   const setPayment = useSetPayment(settlementId);
-  const name = getPayeeName(settlement);
+  const name = getSettlementVendorName(settlement);
 
   function payOutstandingAmount(): void {
     setPayment.mutate(paidCents + outstandingCents, {

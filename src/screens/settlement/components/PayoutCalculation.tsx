@@ -13,7 +13,7 @@ interface PayoutCalculationProps {
   isDraft: boolean;
 }
 
-/** Leads from gross to the payout and, once that is final, on to the outstanding amount. */
+/** Renders `lines` and, unless `isDraft`, the late, paid and outstanding amounts. */
 export function PayoutCalculation({
   lines,
   amounts,

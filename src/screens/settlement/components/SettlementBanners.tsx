@@ -29,7 +29,7 @@ export function ConflictBanner({ conflictCount }: { conflictCount: number }): Re
   );
 }
 
-/** Names everything that makes the figures incomplete. Each banner leads to its remedy. */
+/** Renders a banner for each condition that makes the figures of `list` incomplete. */
 export function SettlementBanners({ list }: { list: SettlementList }): ReactElement {
   const { t } = useTranslation('settlement');
   const navigation = useNavigation();

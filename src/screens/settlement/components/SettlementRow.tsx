@@ -5,7 +5,11 @@ import { useTranslation } from 'react-i18next';
 import type { Settlement } from '../../../api/generated';
 import { Badge, Row, StatusBadge } from '../../../components';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { formatPayoutFormula, getPayeeName, hasUnexpectedBalance } from '../settlement.view';
+import {
+  formatPayoutFormula,
+  getSettlementVendorName,
+  hasUnexpectedBalance,
+} from '../settlement.view';
 
 export function SettlementBadge({ settlement }: { settlement: Settlement }): ReactElement {
   const { t } = useTranslation('settlement');
@@ -24,7 +28,7 @@ export function SettlementRow({ settlement }: { settlement: Settlement }): React
   return (
     <Row
       tileText={settlement.vendorNumber}
-      title={getPayeeName(settlement)}
+      title={getSettlementVendorName(settlement)}
       caption={formatPayoutFormula(settlement, formatter)}
       amount={formatter.formatAmount(settlement.payoutCents)}
       badge={<SettlementBadge settlement={settlement} />}

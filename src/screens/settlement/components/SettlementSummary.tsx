@@ -8,7 +8,7 @@ import type { SettlementDetail } from '../../../api/generated';
 import { AppText, Banner, Card, QrCode, Row, Separator, Sheet } from '../../../components';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { getPayoutLines, getPayeeName } from '../settlement.view';
+import { getPayoutLines, getSettlementVendorName } from '../settlement.view';
 import { AmountHeading } from './AmountHeading';
 import { CashBreakdownCard } from './CashBreakdownCard';
 import { PayoutCalculation } from './PayoutCalculation';
@@ -73,7 +73,7 @@ export function SettlementSummary({ settlement }: { settlement: SettlementDetail
           onClose={transferSheet.onClose}
           title={t('transfer.heading', {
             amount: formatter.formatAmount(settlement.outstandingCents),
-            name: getPayeeName(settlement),
+            name: getSettlementVendorName(settlement),
           })}
           subtitle={groupedIban}
         >

@@ -25,7 +25,7 @@ export function MemberSheet({ member, isLastOrganizer, onClose }: MemberSheetPro
   const requestConfirmation = useConfirmation();
   const roleChange = useChangeRole();
   const removal = useRemoveMember();
-  const resending = useResendInvitation();
+  const resendMutation = useResendInvitation();
   const isCurrentUser = useAuth().user?.id === member.userId;
   const name = getMemberName(member);
   const removalKind = isCurrentUser ? 'self' : member.status;
@@ -65,8 +65,8 @@ export function MemberSheet({ member, isLastOrganizer, onClose }: MemberSheetPro
   }
 
   function renderContent(): ReactElement {
-    if (resending.data) {
-      return <InvitationDetails invitation={resending.data} />;
+    if (resendMutation.data) {
+      return <InvitationDetails invitation={resendMutation.data} />;
     }
     if (isLastOrganizer) {
       return (
@@ -85,9 +85,9 @@ export function MemberSheet({ member, isLastOrganizer, onClose }: MemberSheetPro
             label={t('invitation.resend')}
             icon={Send}
             variant="secondary"
-            isLoading={resending.isPending}
+            isLoading={resendMutation.isPending}
             onPress={() => {
-              resending.mutate(member.id, { onError: showError });
+              resendMutation.mutate(member.id, { onError: showError });
             }}
           />
         )}

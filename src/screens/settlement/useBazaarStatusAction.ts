@@ -5,14 +5,14 @@ import { useConfirmation } from '../../context/ConfirmationContext';
 import { useToast } from '../../context/ToastContext';
 import { useBazaar } from '../../hooks/useBazaar';
 
-interface SaleStatusChange {
+interface BazaarStatusAction {
   label: string;
   isLoading: boolean;
   onPress: () => void;
 }
 
 /** Returns the props of a button that closes or reopens the sale after a confirmation. */
-export function useSaleStatusChange(transition: 'close' | 'reopen'): SaleStatusChange {
+export function useBazaarStatusAction(transition: 'close' | 'reopen'): BazaarStatusAction {
   const { t } = useTranslation('settlement');
   const { name } = useBazaar();
   const { showError } = useToast();
