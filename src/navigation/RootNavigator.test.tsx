@@ -62,7 +62,7 @@ describe('Screen guard', () => {
     await screen.findByText('Not available for your role');
     await pressButton('Go to overview');
 
-    expect(await screen.findByRole('heading', { name: 'Dashboard' })).toBeVisible();
+    expect(await screen.findByRole('heading', { name: 'Overview' })).toBeVisible();
   });
 
   it('returns to the list of bazaars when the user is removed', async () => {

@@ -23,7 +23,7 @@ describe('Edit bazaar', () => {
 
     await fillField('Label fee', '0,20');
     await pressButton('Save');
-    await screen.findByRole('heading', { name: 'Dashboard' });
+    await screen.findByRole('heading', { name: 'Overview' });
 
     const actual = getServer()
       .getRequests('PATCH /bazaars/:bazaarId')

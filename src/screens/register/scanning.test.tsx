@@ -140,11 +140,11 @@ describe('camera scanning', () => {
     expect(screen.getByTestId('viewfinder')).toBeOnTheScreen();
   });
 
-  it('turns the torch on', async () => {
+  it('turns the flashlight on', async () => {
     await renderRegister(getServer(), seedCatalog(getServer(), { scanMode: 'camera' }).bazaar);
     await pressButton('Scan');
 
-    await pressButton('Turn torch on');
+    await pressButton('Turn flashlight on');
 
     expect(screen.getByTestId('viewfinder')).toHaveProp('isTorchOn', true);
   });

@@ -79,7 +79,7 @@ describe('Settings', () => {
 
     await pressButton('Sign out');
 
-    expect(await screen.findByText(/1 sale has not been uploaded yet/)).toBeVisible();
+    expect(await screen.findByText(/1 sale has not synced yet/)).toBeVisible();
   });
 
   it('warns before signing out while offline', async () => {

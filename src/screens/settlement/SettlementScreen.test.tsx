@@ -95,7 +95,7 @@ test('the totals show the difference between grossCents and registerRevenueCents
 
   await pressButton(/Totals and cash needed/);
 
-  expect(await screen.findByText("€4.50 off the registers' total")).toBeOnTheScreen();
+  expect(await screen.findByText('€4.50 off the registers’ total')).toBeOnTheScreen();
 });
 
 test('paying for a late sale adds to the amount that was already handed over', async () => {

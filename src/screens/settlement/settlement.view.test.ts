@@ -26,7 +26,7 @@ test.each([
 test('optional fees have no line by default', () => {
   const actual = getPayoutLines(createSettlement(), formatter).map((line) => line.label);
 
-  expect(actual).toEqual(['Gross', 'Commission, 20%', 'Fee for 10 items']);
+  expect(actual).toEqual(['Gross', 'Commission, 20%', 'Label fee for 10 items']);
 });
 
 test("a row's formula includes the rounding", () => {

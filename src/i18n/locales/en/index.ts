@@ -1,3 +1,4 @@
+import type { ErrorCode } from '../../../api/generated';
 import audit from './audit.json';
 import auth from './auth.json';
 import bazaars from './bazaars.json';
@@ -29,7 +30,8 @@ export const englishMessages = {
   common,
   conflicts,
   dashboard,
-  errors,
+  // `getErrorMessage` has a default value, which would hide a missing message.
+  errors: errors satisfies { codes: Record<ErrorCode, string> },
   import: importMessages,
   items,
   labels,
