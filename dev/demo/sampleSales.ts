@@ -1,4 +1,5 @@
 import type { Sale } from '../../src/api/generated';
+import { sumLinePrices } from '../../src/utils/amount';
 import type { LineFields, RegisterFixture } from '../fixtures/RegisterFixture';
 import { createRandom } from './random';
 import { RESERVED_VENDOR_NUMBER, type SampleCatalog } from './sampleCatalog';
@@ -40,7 +41,7 @@ export async function recordSampleSales(options: SalesOptions): Promise<Sale[]> 
   const sales: Sale[] = [];
   for (let index = 0; index < saleCount; index += 1) {
     const lines = Array.from({ length: random.drawElement(LINE_COUNTS) }, drawLine);
-    const totalCents = lines.reduce((sum, line) => sum + line.priceCents, 0);
+    const totalCents = sumLinePrices(lines);
     const tenderStepCents = random.drawElement(TENDER_STEPS_CENTS);
     const offsetMs = durationMs * getTriangularQuantile(index / saleCount, 0.3);
     const sale = await random.drawElement(registers).recordSale(lines, {

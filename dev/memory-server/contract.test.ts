@@ -39,20 +39,6 @@ describe.each(Object.entries(backends))('%s', (_name, startBackend) => {
     register = await bazaar.addRegister();
   });
 
-  function buildSale() {
-    return {
-      id: randomUUID(),
-      bazaarId: bazaar.id,
-      registerId: register.id,
-      cashierId: organizer.user.id,
-      createdAt: new Date().toISOString(),
-      totalCents: 450,
-      tenderedCents: 450,
-      changeCents: 0,
-      lines: [{ id: randomUUID(), itemId: item.id, vendorNumber: 42, priceCents: 450 }],
-    };
-  }
-
   async function sendHeartbeat(fields) {
     const body = { deviceName: 'Stage', sequence: 10, saleCount: 0, isSelling: true, ...fields };
     return (await api.sendHeartbeat({ client, path: { ...options.path, id: register.id }, body }))
@@ -224,7 +210,7 @@ describe.each(Object.entries(backends))('%s', (_name, startBackend) => {
     beforeEach(() => bazaar.openSale());
 
     it('records a repeated upload once', async () => {
-      const body = buildSale();
+      const body = register.buildSale([item]);
 
       const actual = [
         await api.uploadSale({ client, body }),
@@ -237,7 +223,9 @@ describe.each(Object.entries(backends))('%s', (_name, startBackend) => {
     it('refuses another sale under a used id', async () => {
       const { id } = await register.recordSale([{ vendorNumber: 42, priceCents: 100 }]);
 
-      await expect(api.uploadSale({ client, body: { ...buildSale(), id } })).rejects.toMatchObject({
+      await expect(
+        api.uploadSale({ client, body: { ...register.buildSale([item]), id } }),
+      ).rejects.toMatchObject({
         status: 422,
         code: 'sale_id_reused',
       });
@@ -254,7 +242,9 @@ describe.each(Object.entries(backends))('%s', (_name, startBackend) => {
     it('stores the second sale of an item as a conflict', async () => {
       await register.recordSale([item]);
 
-      await expect(api.uploadSale({ client, body: buildSale() })).rejects.toMatchObject({
+      await expect(
+        api.uploadSale({ client, body: register.buildSale([item]) }),
+      ).rejects.toMatchObject({
         status: 409,
         code: 'item_already_sold',
         problem: { sale: { syncState: 'conflict', conflictReason: 'item_already_sold' } },

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
 
+import { listenOnLoopback, LOOPBACK_HOST } from '../stack/ports';
 import { createFaults, type FaultSwitches } from './faults';
 import { createRecords, type Records } from './records';
 import { matchRoute, routeRequest } from './routing';
@@ -53,12 +53,12 @@ export async function startMemoryServer(): Promise<MemoryServer> {
     });
   });
   const closeSockets = serveLiveEvents(server, records);
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const port = await listenOnLoopback(server);
 
   return {
     ...createSeeds(records),
     ...switches,
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: `http://${LOOPBACK_HOST}:${port}`,
     records,
     seedResponse: (route, reply): void => {
       seededReplies.unshift({ route, reply });

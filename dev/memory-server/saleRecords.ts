@@ -7,6 +7,7 @@ import type {
   SaleCreate,
   SaleLineCreate,
 } from '../../src/api/generated';
+import { sumLinePrices } from '../../src/utils/amount';
 import { ensureVendor } from './inserts';
 import { commitChange, findRecord, listRecords, type Records } from './records';
 
@@ -116,7 +117,7 @@ export function voidSale(
     });
   }
   if (replacementLines.length > 0) {
-    const totalCents = replacementLines.reduce((sum, line) => sum + line.priceCents, 0);
+    const totalCents = sumLinePrices(replacementLines);
     const replacement = { ...sale, id: randomUUID(), totalCents, lines: replacementLines };
     sale.replacedBySaleId = insertSale(records, replacement, saleId).id;
   }

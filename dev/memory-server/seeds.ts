@@ -12,6 +12,7 @@ import type {
   User,
   Vendor,
 } from '../../src/api/generated';
+import { sumLinePrices } from '../../src/utils/amount';
 import { changeBazaar } from './bazaarRoutes';
 import { insertAccount, insertBazaar, insertItem, insertVendor, setMemberRole } from './inserts';
 import { commitChange, findRecord, type Records } from './records';
@@ -45,7 +46,7 @@ export function createSeeds(records: Records): Seeds {
   }
 
   function seedSale(bazaarId: string, items: Item[], fields?: Partial<SaleCreate>): Sale {
-    const totalCents = items.reduce((sum, item) => sum + item.priceCents, 0);
+    const totalCents = sumLinePrices(items);
     const sale = insertSale(records, {
       id: randomUUID(),
       bazaarId,

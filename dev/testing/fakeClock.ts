@@ -13,9 +13,9 @@ interface Timer {
   callback: () => void;
 }
 
-export function createFakeClock(startTime = Date.now()): FakeClock {
+export function createFakeClock(): FakeClock {
   const timers = new Set<Timer>();
-  let currentTime = startTime;
+  let currentTime = Date.now();
 
   function runMatchingTimers(isDue: (timer: Timer) => boolean): void {
     for (const timer of [...timers].filter(isDue)) {

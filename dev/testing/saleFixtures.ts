@@ -1,4 +1,5 @@
 import type { Sale, SaleLine } from '../../src/api/generated';
+import { sumLinePrices } from '../../src/utils/amount';
 
 /** Builds a sale with one line for each entry of `pricesByCode`. An item's id is its code. */
 export function buildSale(
@@ -17,7 +18,7 @@ export function buildSale(
     priceCents,
     manual: false,
   }));
-  const totalCents = lines.reduce((sum, { priceCents }) => sum + priceCents, 0);
+  const totalCents = sumLinePrices(lines);
   return {
     id,
     bazaarId: 'bazaar',

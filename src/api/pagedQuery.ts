@@ -7,15 +7,11 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-interface ListPage {
-  data: unknown[];
-  nextCursor: string | null;
-}
+import type { ListPage } from './pagination';
 
 interface PagedQueryOptions<Page> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<{ data: Page }>;
-  enabled?: boolean;
 }
 
 function mergePages<Page extends ListPage>({ pages }: InfiniteData<Page>): Page {
@@ -29,11 +25,9 @@ function mergePages<Page extends ListPage>({ pages }: InfiniteData<Page>): Page 
 export function usePagedQuery<Page extends ListPage>({
   queryKey,
   fetchPage,
-  enabled,
 }: PagedQueryOptions<Page>): UseInfiniteQueryResult<Page> {
   return useInfiniteQuery({
     queryKey,
-    enabled,
     // Hidden screens stay mounted, and would refetch every loaded page after each live event.
     subscribed: useIsFocused(),
     queryFn: async ({ pageParam, signal }) => (await fetchPage(pageParam, signal)).data,

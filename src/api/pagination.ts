@@ -1,4 +1,4 @@
-interface Page<Entry> {
+export interface ListPage<Entry = unknown> {
   data: Entry[];
   nextCursor: string | null;
 }
@@ -7,7 +7,7 @@ interface Page<Entry> {
 export const MAX_PAGE_SIZE = 200;
 
 export async function fetchAllPages<Entry>(
-  fetchPage: (cursor: string | undefined) => Promise<{ data: Page<Entry> }>,
+  fetchPage: (cursor: string | undefined) => Promise<{ data: ListPage<Entry> }>,
 ): Promise<Entry[]> {
   const entries: Entry[] = [];
   let cursor: string | undefined;

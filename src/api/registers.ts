@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApiClient } from '../hooks/useApiClient';
-import { useBazaar } from '../hooks/useBazaar';
+import { useBazaarId } from '../hooks/useBazaar';
 import { listRegisters, type RegisterDetail } from './generated';
 import { fetchAllPages, MAX_PAGE_SIZE } from './pagination';
 import { getBazaarQueryKey } from './queryKeys';
@@ -12,7 +12,7 @@ const POLL_INTERVAL_MS = 5000;
 
 export function useRegisterList(): UseQueryResult<RegisterDetail[]> {
   const client = useApiClient();
-  const bazaarId = useBazaar().id;
+  const bazaarId = useBazaarId();
   return useQuery({
     queryKey: getBazaarQueryKey(bazaarId, 'registers'),
     queryFn: ({ signal }) =>

@@ -4,9 +4,8 @@ import type { Bazaar, Role } from './generated';
 import { BAZAAR_LIST_QUERY_KEY, getBazaarQueryPrefix } from './queryKeys';
 
 export interface RoleWatcher {
-  /** Takes a bazaar record that did not come through the list query. */
-  receiveBazaar: (bazaar: Bazaar) => void;
-  removeBazaar: (bazaarId: string) => void;
+  /** Takes a role that did not come through the list query. `undefined` ends the membership. */
+  setRole: (bazaarId: string, role: Role | undefined) => void;
   stopWatching: () => void;
 }
 
@@ -49,22 +48,5 @@ export function watchRoleChanges(queryClient: QueryClient): RoleWatcher {
     }
   });
 
-  return {
-    receiveBazaar: (bazaar): void => {
-      setRole(bazaar.id, bazaar.role);
-      queryClient.setQueryData<Bazaar[]>(BAZAAR_LIST_QUERY_KEY, (bazaars) => {
-        if (bazaars?.every(({ id }) => id !== bazaar.id)) {
-          return [bazaar, ...bazaars];
-        }
-        return bazaars?.map((listed) => (listed.id === bazaar.id ? bazaar : listed));
-      });
-    },
-    removeBazaar: (bazaarId): void => {
-      setRole(bazaarId, undefined);
-      queryClient.setQueryData<Bazaar[]>(BAZAAR_LIST_QUERY_KEY, (bazaars) =>
-        bazaars?.filter(({ id }) => id !== bazaarId),
-      );
-    },
-    stopWatching,
-  };
+  return { setRole, stopWatching };
 }

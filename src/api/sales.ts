@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useApiClient } from '../hooks/useApiClient';
-import { useBazaar } from '../hooks/useBazaar';
+import { useBazaarId } from '../hooks/useBazaar';
 import {
   acceptLateSales,
   getSale,
@@ -26,7 +26,7 @@ import { getBazaarQueryKey } from './queryKeys';
 /** Lists the sales of one register, or of all registers without `registerId`. */
 export function useSaleList(registerId?: string): UseInfiniteQueryResult<SaleList> {
   const client = useApiClient();
-  const bazaarId = useBazaar().id;
+  const bazaarId = useBazaarId();
   return usePagedQuery({
     queryKey: getBazaarQueryKey(bazaarId, 'sales', { registerId }),
     fetchPage: (cursor, signal) =>
@@ -37,7 +37,7 @@ export function useSaleList(registerId?: string): UseInfiniteQueryResult<SaleLis
 export function useSale(id: string, { enabled }: { enabled: boolean }): UseQueryResult<Sale> {
   const client = useApiClient();
   return useQuery({
-    queryKey: getBazaarQueryKey(useBazaar().id, 'sale', id),
+    queryKey: getBazaarQueryKey(useBazaarId(), 'sale', id),
     queryFn: async ({ signal }) => (await getSale({ client, path: { id }, signal })).data,
     enabled,
   });
@@ -53,7 +53,7 @@ export function useVoidSale(): UseMutationResult<Sale, Error, SaleVoid & { id: s
 
 export function useConflictList(): UseInfiniteQueryResult<ConflictList> {
   const client = useApiClient();
-  const bazaarId = useBazaar().id;
+  const bazaarId = useBazaarId();
   return usePagedQuery({
     queryKey: getBazaarQueryKey(bazaarId, 'conflicts'),
     fetchPage: (cursor, signal) =>
@@ -63,7 +63,7 @@ export function useConflictList(): UseInfiniteQueryResult<ConflictList> {
 
 export function useAcceptLateSales(): UseMutationResult<LateSaleAcceptance, Error, void> {
   const client = useApiClient();
-  const bazaarId = useBazaar().id;
+  const bazaarId = useBazaarId();
   return useMutation({
     mutationFn: async () => (await acceptLateSales({ client, path: { bazaarId } })).data,
   });

@@ -9,7 +9,7 @@ import {
 import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
 import { useApiClient } from '../hooks/useApiClient';
-import { useBazaar } from '../hooks/useBazaar';
+import { useBazaar, useBazaarId } from '../hooks/useBazaar';
 import { buildFileName } from '../utils/fileName';
 import { downloadFile } from './files';
 import {
@@ -46,7 +46,7 @@ export function useSettlementList(
   filters: SettlementFilters = {},
 ): UseInfiniteQueryResult<SettlementList> {
   const client = useApiClient();
-  const bazaarId = useBazaar().id;
+  const bazaarId = useBazaarId();
   return usePagedQuery({
     queryKey: getBazaarQueryKey(bazaarId, 'settlements', filters),
     fetchPage: (cursor, signal) =>
@@ -56,7 +56,7 @@ export function useSettlementList(
 
 export function useSettlement(id: string): UseQueryResult<SettlementDetail> {
   const client = useApiClient();
-  const bazaarId = useBazaar().id;
+  const bazaarId = useBazaarId();
   return useQuery({
     queryKey: getBazaarQueryKey(bazaarId, 'settlement', id),
     queryFn: async ({ signal }) =>
@@ -68,7 +68,7 @@ export function useSettlement(id: string): UseQueryResult<SettlementDetail> {
 
 export function useCashBreakdown(): UseQueryResult<CashBreakdown> {
   const client = useApiClient();
-  const bazaarId = useBazaar().id;
+  const bazaarId = useBazaarId();
   return useQuery({
     queryKey: getBazaarQueryKey(bazaarId, 'cashBreakdown'),
     queryFn: async ({ signal }) =>
@@ -78,7 +78,7 @@ export function useCashBreakdown(): UseQueryResult<CashBreakdown> {
 
 export function useGenerateSettlements(): UseMutationResult<SettlementList, Error, void> {
   const client = useApiClient();
-  const bazaarId = useBazaar().id;
+  const bazaarId = useBazaarId();
   const { showError } = useToast();
   return useMutation({
     mutationFn: async () => (await generateSettlements({ client, path: { bazaarId } })).data,
@@ -91,7 +91,7 @@ export function useGenerateSettlements(): UseMutationResult<SettlementList, Erro
 /** The variable is the list of register ids whose incomplete sync is ignored. */
 export function useFinalizeSettlements(): UseMutationResult<unknown, Error, string[]> {
   const client = useApiClient();
-  const bazaarId = useBazaar().id;
+  const bazaarId = useBazaarId();
   const { showError } = useToast();
   return useMutation({
     mutationFn: (ignoredRegisterIds: string[]) =>
@@ -105,7 +105,7 @@ export function useFinalizeSettlements(): UseMutationResult<unknown, Error, stri
 /** The variable is the total handed over in cents, or `null` to undo the payment. */
 export function useSetPayment(id: string): UseMutationResult<unknown, Error, number | null> {
   const client = useApiClient();
-  const path = { bazaarId: useBazaar().id, id };
+  const path = { bazaarId: useBazaarId(), id };
   return useMutation({
     mutationFn: (paidCents: number | null) =>
       paidCents === null

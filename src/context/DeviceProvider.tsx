@@ -3,9 +3,9 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { openQueryCache } from '../api/queryCache';
 import type { DeviceServices } from '../services/types';
 import { openDevice, type Device } from '../sync/device';
-import { openQueryCache } from '../sync/queryCache';
 import { DeviceContext } from './DeviceContext';
 import { ServicesContext } from './ServicesContext';
 

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import type { Bazaar } from '../api/generated';
 import { useDevice } from '../context/DeviceContext';
-import { selectBazaar, storeBazaar } from '../sync/bazaarRefresh';
+import { selectBazaar, storeBazaar } from '../sync/bazaarSelection';
 import { useAppSelector } from './useAppSelector';
 
 interface BazaarSelection {

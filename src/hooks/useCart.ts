@@ -1,5 +1,6 @@
-import { selectCartLines, sumLinePrices } from '../storage/selectors';
+import { selectCartLines } from '../storage/selectors';
 import type { CartLine } from '../storage/types';
+import { sumLinePrices } from '../utils/amount';
 import { useAppSelector } from './useAppSelector';
 import { useBazaarId } from './useBazaar';
 

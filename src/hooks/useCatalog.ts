@@ -3,17 +3,16 @@ import type { ItemCounts } from '../api/generated';
 import { useItemCounts, useItemList, type ItemListFilter } from '../api/items';
 import { useVendor, useVendorList } from '../api/vendors';
 import type { ItemSummary, VendorDetails, VendorSummary } from '../types/catalog';
+import type { QueryStatus } from '../types/queryStatus';
 import { sumItemCounts } from '../utils/itemCounts';
 import { useIsOnline } from './useIsOnline';
 import { useCatalogStatus, useLocalItems, useLocalVendors } from './useLocalCatalog';
 
 // These hooks read from the server, and from the device's catalog while the server is unreachable.
 
-interface CatalogQuery<Data> {
+/** `error` is the server's, also while `data` comes from the device. */
+interface CatalogQuery<Data> extends QueryStatus {
   data: Data | undefined;
-  /** The server's error, also while `data` comes from the device. */
-  error: unknown;
-  refetch: () => Promise<unknown>;
   hasNextPage?: boolean;
   fetchNextPage?: () => Promise<unknown>;
 }

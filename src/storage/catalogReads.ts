@@ -52,7 +52,7 @@ export async function queryItems(
   // CROSS JOIN makes SQLite scan `items` first, in index order.
   const items = await database.queryRows<LocalItem>(
     `SELECT items.id, code, description, size, price_cents AS priceCents, ${ITEM_STATUS} AS status,
-       sold_at AS soldAt, sold_device_name AS soldDeviceName, code % 1000 AS itemNo,
+       sold_at AS soldAt, sold_device_name AS soldDeviceName,
        vendors.id AS vendorId, number AS vendorNumber, name AS vendorName
      FROM items CROSS JOIN vendors
        ON vendors.bazaar_id = items.bazaar_id AND number = code / 1000 AND NOT vendors.is_deleted

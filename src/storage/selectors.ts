@@ -48,7 +48,3 @@ export function selectRegisterName(state: RootState, suggestedName: string): str
   const chosenName = state.settings.registerName?.trim() ?? '';
   return chosenName === '' ? suggestedName : chosenName;
 }
-
-export function sumLinePrices(lines: CartLine[]): number {
-  return lines.reduce((totalCents, line) => totalCents + line.priceCents, 0);
-}

@@ -56,7 +56,6 @@ export interface LocalItem extends CartItem {
   vendorId: string;
   vendorNumber: number;
   vendorName: string;
-  itemNo: number;
   status: ItemStatus;
   soldAt: string | null;
   soldDeviceName: string | null;

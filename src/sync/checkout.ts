@@ -1,9 +1,10 @@
 import { v4 as generateUuid } from 'uuid';
 
 import { recordSale, revertSale } from '../storage/actions';
-import { selectCartLines, sumLinePrices } from '../storage/selectors';
+import { selectCartLines } from '../storage/selectors';
 import { confirmSale } from '../storage/syncStatusSlice';
 import type { RecordedSale } from '../storage/types';
+import { sumLinePrices } from '../utils/amount';
 import { assertWithinLimits } from './saleLimits';
 import { selectSellingBlock } from './sellingBlock';
 import type { CompleteSaleResult, SyncContext } from './types';

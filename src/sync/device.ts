@@ -5,7 +5,7 @@ import { createApiClient } from '../api/apiClient';
 import type { DeviceServices } from '../services/types';
 import { migrateDatabase } from '../storage/databaseMigrations';
 import { openStore } from '../storage/store';
-import { selectBazaar } from './bazaarRefresh';
+import { selectBazaar } from './bazaarSelection';
 import { restoreSession, type SessionManager } from './session';
 import { startSyncEngine, type SyncEngine } from './syncEngine';
 import type { DeviceEvents, SyncContext } from './types';

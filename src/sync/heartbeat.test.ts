@@ -1,7 +1,7 @@
 import { createDeferred } from '../../dev/testing/deferred';
 import { POLL_DELAY_MS, setUpTestRegisters } from '../../dev/testing/testRegister';
 import { changeSettings } from '../storage/settingsSlice';
-import { selectBazaar } from './bazaarRefresh';
+import { selectBazaar } from './bazaarSelection';
 import { createRegisterActions } from './registerActions';
 
 const startRegister = setUpTestRegisters();

@@ -1,12 +1,15 @@
+import { MAX_AMOUNT_CENTS, MAX_PRICE_CENTS, MIN_PRICE_CENTS } from '../utils/amount';
+
 // The limits of `SaleCreate` and `Heartbeat` in the API contract. The server would refuse a stored
 // value outside them on every retry, after the register took the cash.
 
 export const MAX_LINE_COUNT = 999;
+export const MAX_VENDOR_NUMBER = 9999;
 
-const AMOUNT_LIMITS = { minimum: 0, maximum: 2_000_000_000, step: 1 };
+const AMOUNT_LIMITS = { minimum: 0, maximum: MAX_AMOUNT_CENTS, step: 1 };
 const LIMITS = {
-  vendorNumber: { minimum: 1, maximum: 9999, step: 1 },
-  priceCents: { minimum: 10, maximum: 999_999, step: 10 },
+  vendorNumber: { minimum: 1, maximum: MAX_VENDOR_NUMBER, step: 1 },
+  priceCents: { minimum: MIN_PRICE_CENTS, maximum: MAX_PRICE_CENTS, step: MIN_PRICE_CENTS },
   tenderedCents: AMOUNT_LIMITS,
   floatCents: AMOUNT_LIMITS,
   countedCents: AMOUNT_LIMITS,

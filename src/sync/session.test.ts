@@ -1,7 +1,7 @@
 import { setUpTestRegisters } from '../../dev/testing/testRegister';
 import { setDraft } from '../storage/draftsSlice';
 import { selectDraftJson } from '../storage/selectors';
-import { selectBazaar } from './bazaarRefresh';
+import { selectBazaar } from './bazaarSelection';
 
 const startRegister = setUpTestRegisters();
 

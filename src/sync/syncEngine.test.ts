@@ -1,5 +1,5 @@
 import { POLL_DELAY_MS, setUpTestRegisters } from '../../dev/testing/testRegister';
-import { storeBazaar } from './bazaarRefresh';
+import { storeBazaar } from './bazaarSelection';
 
 const startRegister = setUpTestRegisters();
 

@@ -3,7 +3,7 @@ import { typography } from './typography';
 
 const sharedTokens = {
   typography,
-  spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32, huge: 48, page: 16 },
+  spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32, page: 16 },
   radii: { small: 6, tile: 12, control: 14, card: 16, sheet: 22, pill: 999 },
   sizes: { tile: 40, touchTarget: 44, control: 48, mainControl: 56, stateIcon: 72 },
   iconSizes: { small: 16, medium: 20, large: 24, huge: 32 },

@@ -1,5 +1,6 @@
 export const MIN_PRICE_CENTS = 10;
-const MAX_PRICE_CENTS = 999_999;
+export const MAX_PRICE_CENTS = 999_999;
+export const MAX_AMOUNT_CENTS = 2_000_000_000;
 
 export type ParsedAmount = { cents: number } | { error: 'invalid' | 'ambiguous' };
 
@@ -92,4 +93,13 @@ export function parseCents(text: string): number {
     throw new RangeError(`text must be a validated amount, received an ${amount.error} one`);
   }
   return amount.cents;
+}
+
+/** Returns the value of a validated percentage, which has two decimals at most. */
+export function parsePercentage(text: string): number {
+  return parseCents(text) / 100;
+}
+
+export function sumLinePrices(lines: readonly { priceCents: number }[]): number {
+  return lines.reduce((totalCents, line) => totalCents + line.priceCents, 0);
 }

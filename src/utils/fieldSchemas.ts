@@ -95,7 +95,7 @@ export function createAmountSchema(
   );
 }
 
-/** A percentage from 0 to 50. It has two decimals, so `parseCents(text) / 100` is its value. */
+/** A percentage from 0 to 50, for `parsePercentage`. */
 export function createCommissionSchema(options: FieldOptions = {}): StringSchema<string> {
   return createFieldSchema(options, (text) =>
     'error' in validateAmount(text, commissionLimits) ? i18n.t('validation.commission') : undefined,

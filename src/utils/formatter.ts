@@ -82,3 +82,10 @@ export function createFormatter({ locale, currency, timeZone }: FormatterOptions
     currencySymbol: wholeAmountFormat.format(0).replace(/[0\s]/g, ''),
   };
 }
+
+/** Returns the time alone for a `timestamp` on the day of `now`, and otherwise the date too. */
+export function formatRecentTime(timestamp: string, now: number, formatter: Formatter): string {
+  return formatter.isSameDay(timestamp, now)
+    ? formatter.formatTime(timestamp)
+    : formatter.formatDateTime(timestamp);
+}

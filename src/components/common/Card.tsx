@@ -9,7 +9,6 @@ interface CardProps extends AccessibilityProps {
   isHighlighted?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
   children: ReactNode;
 }
 

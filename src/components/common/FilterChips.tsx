@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { useLocale } from '../../hooks/useLocale';
+import { useFormatter } from '../../hooks/useFormatter';
 import { createStylesHook } from '../../theme';
 import { AppText } from './AppText';
 import type { ChoiceProps, Option } from './option';
@@ -19,7 +19,7 @@ export function FilterChips<Value extends string | number>({
   onChange,
 }: FilterChipsProps<Value>): ReactElement {
   const styles = useStyles();
-  const locale = useLocale();
+  const { formatCount } = useFormatter();
 
   return (
     <ScrollView
@@ -46,7 +46,7 @@ export function FilterChips<Value extends string | number>({
               </AppText>
               {option.count !== undefined && (
                 <AppText variant="caption" color={isSelected ? 'accent' : 'secondary'}>
-                  {option.count.toLocaleString(locale)}
+                  {formatCount(option.count)}
                 </AppText>
               )}
             </Touchable>

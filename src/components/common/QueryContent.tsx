@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ErrorState } from './ErrorState';
-import { SkeletonRows } from './Skeleton';
-import type { QueryStatus } from './StaleDataBanner';
+import type { QueryStatus } from '../../types/queryStatus';
+import { PendingState } from './PendingState';
 
 interface QueryContentProps<Data> {
   query: QueryStatus & { data: Data | undefined };
@@ -13,11 +12,11 @@ interface QueryContentProps<Data> {
 /** Renders a query's skeleton, error state or data. A failed refresh keeps the data on screen. */
 export function QueryContent<Data>({
   query,
-  skeleton = <SkeletonRows />,
+  skeleton,
   children,
 }: QueryContentProps<Data>): ReactNode {
   if (query.data !== undefined) {
     return children(query.data);
   }
-  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
+  return <PendingState query={query} skeleton={skeleton} />;
 }

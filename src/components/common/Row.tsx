@@ -27,7 +27,6 @@ interface RowProps extends AccessibilityProps {
   onPress?: () => void;
   isHighlighted?: boolean;
   isDisabled?: boolean;
-  testID?: string;
 }
 
 const AVERAGE_LETTER_WIDTH_EM = 0.58;
@@ -50,7 +49,6 @@ export function Row({
   onPress,
   isHighlighted = false,
   isDisabled,
-  testID,
   ...accessibilityProps
 }: RowProps): ReactElement {
   const styles = useStyles();
@@ -85,10 +83,7 @@ export function Row({
   );
 
   return (
-    <View
-      testID={testID}
-      style={[styles.row, !isInGroup && styles.card, isHighlighted && styles.highlighted]}
-    >
+    <View style={[styles.row, !isInGroup && styles.card, isHighlighted && styles.highlighted]}>
       {onPress ? (
         <Touchable
           onPress={onPress}

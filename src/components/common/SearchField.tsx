@@ -17,10 +17,9 @@ interface SearchFieldProps {
   value: string;
   /** Receives the trimmed text after typing pauses. */
   onChange: (value: string) => void;
-  autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps): ReactElement {
+export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const [text, setText] = useState(value);
@@ -62,7 +61,6 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
       icon={Search}
       value={text}
       onChangeText={setText}
-      autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

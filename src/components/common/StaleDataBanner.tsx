@@ -2,23 +2,17 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorKind } from '../../api/apiError';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { getErrorMessage } from '../../i18n/errorMessage';
+import type { QueryStatus } from '../../types/queryStatus';
 import { Banner } from './Banner';
-
-/** The part of a React Query result that the shared states read. */
-export interface QueryStatus {
-  error: unknown;
-  refetch: () => Promise<unknown>;
-}
 
 /** Says why the data on screen may be outdated: the device is offline, or a refresh failed. */
 export function StaleDataBanner({ query }: { query: QueryStatus }): ReactElement | null {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const isOffline = useIsOffline(query.error);
 
-  if (!isOnline || getErrorKind(query.error) === 'network') {
+  if (isOffline) {
     return (
       <Banner
         tone="warning"

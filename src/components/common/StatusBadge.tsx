@@ -6,7 +6,6 @@ import { Badge } from './Badge';
 
 const statusTones = {
   active: 'success',
-  completed: 'success',
   open: 'success',
   paid: 'success',
   sold: 'success',

@@ -9,7 +9,6 @@ interface TouchableProps extends AccessibilityProps {
   onLongPress?: () => void;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
   children: ReactNode;
 }
 

@@ -13,7 +13,6 @@ interface FormScreenProps<Values extends FieldValues> extends ScreenHeaderProps 
   form: AppForm<Values>;
   submitLabel?: string;
   submitIcon?: LucideIcon;
-  isSubmitDisabled?: boolean;
   /** Set it to false for a form that stores a draft, or whose input needs no confirmation. */
   hasDiscardPrompt?: boolean;
   children: ReactNode;
@@ -23,7 +22,6 @@ export function FormScreen<Values extends FieldValues>({
   form,
   submitLabel,
   submitIcon,
-  isSubmitDisabled,
   hasDiscardPrompt = true,
   ...screenProps
 }: FormScreenProps<Values>): ReactElement {
@@ -38,7 +36,6 @@ export function FormScreen<Values extends FieldValues>({
           label={submitLabel ?? t('actions.save')}
           icon={submitIcon}
           isLoading={isSubmitting}
-          isDisabled={isSubmitDisabled}
           onPress={form.submitForm}
         />
       }

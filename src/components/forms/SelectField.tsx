@@ -12,7 +12,6 @@ import { PickerButton } from './PickerButton';
 interface SelectFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   options: readonly Option<string | number>[];
   variant?: 'sheet' | 'segments';
-  placeholder?: string;
   isDisabled?: boolean;
 }
 
@@ -25,7 +24,6 @@ export function SelectField<Values extends FieldValues>({
   isOptional,
   options,
   variant = 'sheet',
-  placeholder,
   isDisabled,
 }: SelectFieldProps<Values>): ReactElement {
   const {
@@ -49,7 +47,6 @@ export function SelectField<Values extends FieldValues>({
         <PickerButton
           label={label}
           valueText={selectedOption?.label}
-          placeholder={placeholder}
           icon={ChevronDown}
           hasError={error !== undefined}
           isDisabled={isDisabled}

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ErrorState } from '../common/ErrorState';
-import { SkeletonRows } from '../common/Skeleton';
-import type { QueryStatus } from '../common/StaleDataBanner';
+import type { QueryStatus } from '../../types/queryStatus';
+import { PendingState } from '../common/PendingState';
 import { StackScreen } from './StackScreen';
 
 interface PendingScreenProps {
@@ -14,7 +13,7 @@ interface PendingScreenProps {
 export function PendingScreen({ title, query }: PendingScreenProps): ReactElement {
   return (
     <StackScreen title={title}>
-      {query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <SkeletonRows />}
+      <PendingState query={query} />
     </StackScreen>
   );
 }

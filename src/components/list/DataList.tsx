@@ -6,11 +6,11 @@ import { View } from 'react-native';
 
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { createStylesHook } from '../../theme';
+import type { QueryStatus } from '../../types/queryStatus';
 import type { Action } from '../common/AppButton';
 import { EmptyState, type EmptyStateProps } from '../common/EmptyState';
-import { ErrorState } from '../common/ErrorState';
+import { PendingState } from '../common/PendingState';
 import { SkeletonRows } from '../common/Skeleton';
-import type { QueryStatus } from '../common/StaleDataBanner';
 import { AddButton } from './AddButton';
 
 /** A query or an infinite query. */
@@ -49,11 +49,7 @@ export function DataList<Item extends { id: string }>({
 
   function renderPlaceholder(): ReactElement {
     if (items === undefined) {
-      return query.error ? (
-        <ErrorState error={query.error} onRetry={query.refetch} />
-      ) : (
-        <SkeletonRows />
-      );
+      return <PendingState query={query} />;
     }
     if (onClearFilters) {
       return (

@@ -2,6 +2,7 @@ import { useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 
+import { isItemForSale } from '../../utils/itemStatus';
 import {
   AppButton,
   AppInput,
@@ -97,7 +98,7 @@ function TypeCodeForm({
         : t('typeCode.unknown', { code });
       return <Banner tone="warning" title={title} />;
     }
-    const isUnavailable = item.status === 'sold' || item.status === 'withdrawn';
+    const isUnavailable = !isItemForSale(item);
     return (
       <Row
         tileText={item.vendorNumber}

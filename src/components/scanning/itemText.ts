@@ -1,6 +1,6 @@
 import { i18n } from '../../i18n';
 import type { LocalItem } from '../../storage/types';
-import type { Formatter } from '../../utils/formatter';
+import { formatRecentTime, type Formatter } from '../../utils/formatter';
 import { joinCaption } from '../../utils/text';
 
 /** Returns `Size 104`. */
@@ -11,13 +11,6 @@ export function formatSize(size: string | null | undefined): string | undefined 
 /** Returns `0042017 · Size 104`. */
 export function getItemCaption({ code, size }: { code: string; size?: string | null }): string {
   return joinCaption(code, formatSize(size));
-}
-
-/** Returns the time alone for a `timestamp` on the day of `now`, and otherwise the date too. */
-export function formatRecentTime(timestamp: string, now: number, formatter: Formatter): string {
-  return formatter.isSameDay(timestamp, now)
-    ? formatter.formatTime(timestamp)
-    : formatter.formatDateTime(timestamp);
 }
 
 /** Returns `sold 10:42 at Main door`, or `null` for an item without a sale time. */

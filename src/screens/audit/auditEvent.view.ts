@@ -23,7 +23,7 @@ function formatChangedValue(
     return i18n.t(`roles.${value as Role}`);
   }
   if (details.field === 'participationFeeStatus') {
-    return i18n.t(`audit:feeStatuses.${value as ParticipationFeeStatus}`);
+    return i18n.t(`vendors:feeStatus.${value as ParticipationFeeStatus}`);
   }
   return details.field === 'commissionPct'
     ? formatter.formatPercentage(Number(value))
@@ -47,7 +47,7 @@ export function getAuditEventCaption(event: AuditEvent, formatter: Formatter): s
   } = event.details;
   const hasChangedValue = event.action === 'fee_changed' || event.action === 'role_changed';
   const changeLine = joinCaption(
-    vendorNumber !== undefined && i18n.t('audit:vendor', { number: vendorNumber }),
+    vendorNumber !== undefined && i18n.t('vendors:numbered', { number: vendorNumber }),
     deviceName,
     memberName,
     amountCents !== 0 && formatter.formatAmount(amountCents),

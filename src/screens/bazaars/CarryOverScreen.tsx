@@ -16,7 +16,8 @@ import {
 import { useToast } from '../../context/ToastContext';
 import { useBazaar } from '../../hooks/useBazaar';
 import type { StackScreenProps } from '../../types/navigation';
-import { ConflictBanner } from '../settlement/components/SettlementBanners';
+import { ConflictBanner } from '../conflicts/components/ConflictBanner';
+import { getIncompleteRegisters } from '../registers/register.model';
 import { IncompleteRegisterList } from '../settlement/components/IncompleteRegisterList';
 import { useSwitchToCopy } from './useSwitchToCopy';
 
@@ -65,10 +66,9 @@ function CheckStep({ copy }: { copy: BazaarCopy }): ReactElement {
   const registerQuery = useRegisterList();
   const conflictCount = useSummary().data?.conflictCount ?? 0;
   const [ignoredRegisterIds, setIgnoredRegisterIds] = useState<string[]>([]);
-  const areRegistersComplete = registerQuery.data?.every(
-    ({ id, isSyncComplete }) => isSyncComplete || ignoredRegisterIds.includes(id),
-  );
-  const isReady = conflictCount === 0 && areRegistersComplete === true;
+  const blockingRegisters =
+    registerQuery.data && getIncompleteRegisters(registerQuery.data, ignoredRegisterIds);
+  const isReady = conflictCount === 0 && blockingRegisters?.length === 0;
 
   return (
     <StackScreen

@@ -10,7 +10,8 @@ import type {
   ScanMode,
   SettlementMode,
 } from '../../api/generated';
-import { MIN_PRICE_CENTS, parseCents } from '../../utils/amount';
+import { MIN_PRICE_CENTS, parseCents, parsePercentage } from '../../utils/amount';
+import { getChangedFields } from '../../utils/changedFields';
 import type { Formatter } from '../../utils/formatter';
 
 const DEFAULT_DURATION_HOURS = 4;
@@ -132,7 +133,7 @@ export function buildBazaarSettings({
 }: BazaarFormValues): Required<BazaarUpdate> {
   return {
     ...values,
-    commissionPct: parseCents(commission) / 100,
+    commissionPct: parsePercentage(commission),
     labelFeeCents: parseCents(labelFee),
     participationFeeCents: parseCents(participationFee),
     priceStepCents: parseCents(priceStep),
@@ -147,10 +148,5 @@ export function getChangedSettings(
   initialValues: BazaarFormValues,
   values: BazaarFormValues,
 ): BazaarUpdate {
-  const initialSettings: Record<string, unknown> = buildBazaarSettings(initialValues);
-  return Object.fromEntries(
-    Object.entries(buildBazaarSettings(values)).filter(
-      ([field, value]) => value !== initialSettings[field],
-    ),
-  );
+  return getChangedFields(buildBazaarSettings(initialValues), buildBazaarSettings(values));
 }

@@ -7,6 +7,7 @@ import type {
   SettlementMode,
 } from '../../api/generated';
 import { i18n } from '../../i18n';
+import { MAX_VENDOR_NUMBER } from '../../sync/saleLimits';
 import { FEE_LIMITS, type AmountLimits } from '../../utils/amount';
 import {
   createAmountSchema,
@@ -56,7 +57,7 @@ export function createBazaarSchema(formatter: Formatter): ObjectSchema<BazaarFor
     itemEntryEndsAt: string().defined(),
     vendorNotes: createTextSchema({ maxLength: 5000 }),
     allowVendorSignUp: boolean().required(),
-    maxVendorCount: createIntegerSchema({ min: 1, max: 9999 }),
+    maxVendorCount: createIntegerSchema({ min: 1, max: MAX_VENDOR_NUMBER }),
   });
 }
 

@@ -1,11 +1,7 @@
 import type { Conflict, DisputedLine, DisputeReason } from '../../api/generated';
 import type { CartLine } from '../../storage/types';
-import {
-  applyCorrections,
-  createSaleRecord,
-  type LineCorrections,
-  type SaleRecord,
-} from '../sales/sale.model';
+import { applyCorrections, type LineCorrections } from '../sales/correction.model';
+import { createSaleRecord, type SaleRecord } from '../sales/sale.model';
 
 export type Resolution =
   'correctLines' | 'duplicateCode' | 'keepItems' | 'countLateSale' | 'voidSale';

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { Action } from '../../components';
 import { useBazaar } from '../../hooks/useBazaar';
 import { useOpenTab } from '../../hooks/useOpenTab';
+import { isIntakeOpen } from '../items/intakeAccess';
 import { needsItems } from './dashboard.model';
 
 /** Returns the primary action for `role` and `status`, or `undefined` if there is none. */
@@ -26,7 +27,7 @@ export function useMainAction(): Action | undefined {
       },
     };
   }
-  if (role === 'helper' && (status === 'setup' || status === 'open')) {
+  if (role === 'helper' && isIntakeOpen(bazaar)) {
     return {
       label: t('registerVendor'),
       icon: Plus,

@@ -11,12 +11,16 @@ export function hasIntakeRole({ role }: BazaarAccess): boolean {
   return role !== 'cashier';
 }
 
+export function isIntakeOpen({ status }: Pick<Bazaar, 'status'>): boolean {
+  return status === 'setup' || status === 'open';
+}
+
 export function canAddVendors(bazaar: BazaarAccess): boolean {
   return hasIntakeRole(bazaar) && bazaar.status !== 'settled';
 }
 
 export function canEditItems(bazaar: BazaarAccess): boolean {
-  return hasIntakeRole(bazaar) && (bazaar.status === 'setup' || bazaar.status === 'open');
+  return hasIntakeRole(bazaar) && isIntakeOpen(bazaar);
 }
 
 export function getItemActionNames(

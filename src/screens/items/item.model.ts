@@ -13,10 +13,6 @@ export interface ItemFormValues {
 
 export type ItemFields = Required<ItemUpdate>;
 
-export function isItemForSale({ status }: Pick<Item, 'status'>): boolean {
-  return status === 'registered' || status === 'labeled';
-}
-
 export function createItemSchema(
   priceStepCents: number,
   formatter: Formatter,

@@ -8,7 +8,7 @@ import { useCatalogItems } from '../../hooks/useCatalog';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import type { StackScreenProps } from '../../types/navigation';
-import { isItemForSale } from '../items/item.model';
+import { isItemForSale } from '../../utils/itemStatus';
 
 /** Passes the selected items to the `destination` route. */
 export function LabelItemPickerScreen({

@@ -1,6 +1,6 @@
 import type { Item, PickupEntry } from '../../api/generated';
 import { getVendorNumber } from '../../components/scanning/itemCode';
-import { isItemForSale } from '../items/item.model';
+import { isItemForSale } from '../../utils/itemStatus';
 
 export type PickupItem = Pick<
   Item,

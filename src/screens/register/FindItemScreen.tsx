@@ -2,7 +2,7 @@ import Hash from 'lucide-react-native/icons/hash';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   AppButton,
@@ -22,6 +22,7 @@ import { useLocalItems } from '../../hooks/useLocalCatalog';
 import type { LocalItem } from '../../storage/types';
 import { createStylesHook } from '../../theme';
 import type { StackScreenProps } from '../../types/navigation';
+import { isItemForSale } from '../../utils/itemStatus';
 import { KeypadDisplay } from './components/KeypadDisplay';
 import { RefusalNotice } from './components/RefusalNotice';
 import { applyKey, VENDOR_NUMBER_DIGITS } from './keypadText';
@@ -29,7 +30,7 @@ import { useCartInput } from './useCartInput';
 
 /** Finds an item whose label is torn, in the device's catalog. */
 export function FindItemScreen({ navigation }: StackScreenProps<'FindItem'>): ReactElement {
-  const { t } = useTranslation(['register', 'common']);
+  const { t } = useTranslation(['register', 'common', 'vendors']);
   const styles = useStyles();
   const { formatAmount } = useFormatter();
   const { lines } = useCart();
@@ -53,11 +54,11 @@ export function FindItemScreen({ navigation }: StackScreenProps<'FindItem'>): Re
     setSearch('');
   }
 
-  function renderBadge({ id, status }: LocalItem): ReactElement | null {
-    if (lines.some(({ item }) => item?.id === id)) {
+  function renderBadge(item: LocalItem): ReactElement | null {
+    if (lines.some((line) => line.item?.id === item.id)) {
       return <Badge label={t('find.inCart')} tone="accent" />;
     }
-    return status === 'sold' || status === 'withdrawn' ? <StatusBadge status={status} /> : null;
+    return isItemForSale(item) ? null : <StatusBadge status={item.status} />;
   }
 
   return (
@@ -70,13 +71,10 @@ export function FindItemScreen({ navigation }: StackScreenProps<'FindItem'>): Re
         <View style={styles.toolbar}>
           <AppButton
             label={vendorText || t('manual.vendor')}
-            accessibilityLabel={t('line.vendor', { vendorNumber: vendorText }).trim()}
+            accessibilityLabel={t('vendors:numbered', { number: vendorText }).trim()}
             icon={Hash}
             variant={vendorText === '' ? 'secondary' : 'tinted'}
-            onPress={() => {
-              Keyboard.dismiss();
-              vendorSheet.onOpen();
-            }}
+            onPress={vendorSheet.onOpen}
           />
           <View style={styles.search}>
             <SearchField label={t('find.search')} value={search} onChange={setSearch} />

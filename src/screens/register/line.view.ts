@@ -5,7 +5,7 @@ import type { Formatter } from '../../utils/formatter';
 import { joinCaption } from '../../utils/text';
 
 export function getLineTitle({ item, vendorNumber }: CartLine): string {
-  return item?.description ?? i18n.t('register:line.vendor', { vendorNumber });
+  return item?.description ?? i18n.t('vendors:numbered', { number: vendorNumber });
 }
 
 export function getLineCaption({ item, priceCents }: CartLine, formatter: Formatter): string {

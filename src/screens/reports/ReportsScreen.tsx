@@ -12,7 +12,7 @@ import {
   TabScreen,
 } from '../../components';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useIsServerUnreachable } from '../../hooks/useIsServerUnreachable';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useLocale } from '../../hooks/useLocale';
 import { joinCaption } from '../../utils/text';
 import { ReportCharts } from './components/ReportCharts';
@@ -28,10 +28,10 @@ export function ReportsScreen(): ReactElement {
   const [selectedDay, setSelectedDay] = useState(ALL_DAYS);
   const date = selectedDay === ALL_DAYS ? undefined : selectedDay;
   const query = useReports(date);
-  const isServerUnreachable = useIsServerUnreachable(query.error);
+  const isOffline = useIsOffline(query.error);
   const title = t('common:destinations.Reports');
 
-  if (isServerUnreachable) {
+  if (isOffline) {
     return (
       <TabScreen title={title}>
         <OnlineNeededState onRetry={query.refetch} />

@@ -14,7 +14,7 @@ import { LineCorrectionSheet } from './components/LineCorrectionSheet';
 import { SaleActions } from './components/SaleActions';
 import { SaleBadge } from './components/SaleBadge';
 import { SaleSummary } from './components/SaleSummary';
-import { applyCorrections, type LineCorrections } from './sale.model';
+import { applyCorrections, type LineCorrections } from './correction.model';
 import { useSaleRecord } from './useSaleRecord';
 
 export function SaleDetailScreen({ route }: StackScreenProps<'SaleDetail'>): ReactElement {

@@ -1,5 +1,5 @@
 import type { Sale } from '../../api/generated';
-import type { CartLine, LocalItem, LocalSale } from '../../storage/types';
+import type { LocalSale } from '../../storage/types';
 import { convertServerSale } from '../../sync/historyDownload';
 import { getRegisterName } from '../registers/register.view';
 
@@ -8,9 +8,6 @@ export interface SaleRecord
   extends LocalSale, Partial<Pick<Sale, 'cashierName' | 'isSettled' | 'replacedBySaleId'>> {
   registerName: string;
 }
-
-/** By line id: the line that takes its position, or `null` if it is removed. */
-export type LineCorrections = Partial<Record<string, CartLine | null>>;
 
 export function createSaleRecord(sale: Sale): SaleRecord {
   return {
@@ -21,12 +18,6 @@ export function createSaleRecord(sale: Sale): SaleRecord {
     rejectionCode: null,
     registerName: getRegisterName(sale),
   };
-}
-
-export function applyCorrections(lines: CartLine[], corrections: LineCorrections): CartLine[] {
-  return lines
-    .filter(({ id }) => corrections[id] !== null)
-    .map((line) => corrections[line.id] ?? line);
 }
 
 export function summarizeSales(sales: LocalSale[]): { saleCount: number; revenueCents: number } {
@@ -47,17 +38,4 @@ export function selectVisibleSales(
     ...visibleSales.filter(({ rejectionCode }) => rejectionCode !== null),
     ...visibleSales.filter(({ rejectionCode }) => rejectionCode === null),
   ];
-}
-
-/** Returns whether `item` can join the corrected sale without being sold twice. */
-export function isItemAvailable(
-  item: Pick<LocalItem, 'id' | 'status'>,
-  saleLines: CartLine[],
-  corrections: LineCorrections,
-): boolean {
-  function hasItem(lines: CartLine[]): boolean {
-    return lines.some((line) => line.item?.id === item.id);
-  }
-  const isSoldElsewhere = item.status === 'sold' && !hasItem(saleLines);
-  return !isSoldElsewhere && !hasItem(applyCorrections(saleLines, corrections));
 }

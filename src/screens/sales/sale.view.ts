@@ -1,6 +1,6 @@
 import { i18n } from '../../i18n';
-import { sumLinePrices } from '../../storage/selectors';
 import type { CartLine, LocalSale } from '../../storage/types';
+import { sumLinePrices } from '../../utils/amount';
 import type { Formatter } from '../../utils/formatter';
 import type { SaleRecord } from './sale.model';
 
@@ -20,6 +20,10 @@ export function getSaleTotals(sale: LocalSale): { label: string; cents: number }
     { label: i18n.t('register:payment.received'), cents: sale.tenderedCents },
     { label: i18n.t('register:payment.change'), cents: sale.changeCents },
   ];
+}
+
+export function getVoidLabel(replacementLines: CartLine[]): string {
+  return i18n.t(replacementLines.length === 0 ? 'sales:void.confirm' : 'sales:correction.submit');
 }
 
 /** Names the amount that voiding `sale` with `replacementLines` removes from the vendors. */

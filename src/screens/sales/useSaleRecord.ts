@@ -2,12 +2,11 @@ import { useSale } from '../../api/sales';
 import { useBazaar } from '../../hooks/useBazaar';
 import { useLocalSale } from '../../hooks/useLocalSales';
 import { useRegister } from '../../hooks/useRegister';
+import type { QueryStatus } from '../../types/queryStatus';
 import { createSaleRecord, type SaleRecord } from './sale.model';
 
-interface SaleRecordQuery {
+interface SaleRecordQuery extends QueryStatus {
   data: SaleRecord | undefined;
-  error: unknown;
-  refetch: () => Promise<unknown>;
 }
 
 /** Reads a sale from the device. An organizer gets the server's record as soon as it has loaded. */

@@ -22,9 +22,10 @@ import {
 } from '../../components';
 import { useToast } from '../../context/ToastContext';
 import type { StackScreenProps } from '../../types/navigation';
+import { ConflictBanner } from '../conflicts/components/ConflictBanner';
+import { getIncompleteRegisters } from '../registers/register.model';
 import { AmountHeading } from './components/AmountHeading';
 import { IncompleteRegisterList } from './components/IncompleteRegisterList';
-import { ConflictBanner } from './components/SettlementBanners';
 
 export function FinalizationScreen({
   navigation,
@@ -39,13 +40,12 @@ export function FinalizationScreen({
   const [ignoredRegisterIds, setIgnoredRegisterIds] = useState<string[]>([]);
   const { settlementIdToPay } = route.params;
 
-  const incompleteRegisters = registerQuery.data?.filter((register) => !register.isSyncComplete);
+  const incompleteRegisters = registerQuery.data && getIncompleteRegisters(registerQuery.data);
+  const blockingRegisters =
+    registerQuery.data && getIncompleteRegisters(registerQuery.data, ignoredRegisterIds);
   const hasNoConflicts = listQuery.data?.conflictCount === 0;
   const isCurrent = listQuery.data?.isOutdated === false;
-  const canFinalize =
-    hasNoConflicts &&
-    isCurrent &&
-    incompleteRegisters?.every((register) => ignoredRegisterIds.includes(register.id));
+  const canFinalize = hasNoConflicts && isCurrent && blockingRegisters?.length === 0;
   const passedChecks = [
     hasNoConflicts && t('checks.noConflicts'),
     isCurrent && t('checks.current'),

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOutputSlip, useSettlement } from '../../api/settlements';
 import { IconButton, ListScreen, OnlineNeededState, StackScreen } from '../../components';
-import { useIsServerUnreachable } from '../../hooks/useIsServerUnreachable';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import type { StackScreenProps } from '../../types/navigation';
 import { DetailEntryRow } from './components/DetailEntryRow';
 import { PaymentButtons } from './components/PaymentButtons';
@@ -16,17 +16,17 @@ import { getDetailEntries, getSettlementVendorName } from './settlement.view';
 export function SettlementDetailScreen({
   route,
 }: StackScreenProps<'SettlementDetail'>): ReactElement {
-  const { t } = useTranslation(['settlement', 'common']);
+  const { t } = useTranslation(['settlement', 'common', 'vendors']);
   const { settlementId } = route.params;
   const query = useSettlement(settlementId);
-  const isServerUnreachable = useIsServerUnreachable(query.error);
+  const isOffline = useIsOffline(query.error);
   const outputSlip = useOutputSlip();
   const settlement = query.data;
   const title = settlement
-    ? t('detail.vendor', { number: settlement.vendorNumber })
+    ? t('vendors:numbered', { number: settlement.vendorNumber })
     : t('common:destinations.Settlement');
 
-  if (isServerUnreachable) {
+  if (isOffline) {
     return (
       <StackScreen title={title}>
         <OnlineNeededState onRetry={query.refetch} />

@@ -6,25 +6,18 @@ import { object } from 'yup';
 
 import type { Settlement } from '../../api/generated';
 import { useSetPayment, useSettlement } from '../../api/settlements';
-import {
-  AmountField,
-  ErrorState,
-  FormScreen,
-  FormSection,
-  SkeletonRows,
-  StackScreen,
-  useAppForm,
-} from '../../components';
+import { AmountField, FormScreen, FormSection, useAppForm } from '../../components';
+import { PendingScreen } from '../../components/layout/PendingScreen';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { StackScreenProps } from '../../types/navigation';
-import { parseCents } from '../../utils/amount';
+import { MAX_AMOUNT_CENTS, parseCents } from '../../utils/amount';
 import { createAmountSchema } from '../../utils/fieldSchemas';
 import { getSettlementVendorName } from './settlement.view';
 
-const PAYMENT_LIMITS = { minCents: 0, maxCents: 2_000_000_000, stepCents: 1 };
+const PAYMENT_LIMITS = { minCents: 0, maxCents: MAX_AMOUNT_CENTS, stepCents: 1 };
 
 function PaymentForm({ settlement }: { settlement: Settlement }): ReactElement {
-  const { t } = useTranslation('settlement');
+  const { t } = useTranslation(['settlement', 'vendors']);
   const navigation = useNavigation();
   const formatter = useFormatter();
   const setPayment = useSetPayment(settlement.id);
@@ -44,7 +37,7 @@ function PaymentForm({ settlement }: { settlement: Settlement }): ReactElement {
   return (
     <FormScreen
       title={getSettlementVendorName(settlement)}
-      subtitle={t('detail.vendor', { number: settlement.vendorNumber })}
+      subtitle={t('vendors:numbered', { number: settlement.vendorNumber })}
       form={form}
       submitLabel={t('payment.action')}
       submitIcon={HandCoins}
@@ -72,7 +65,8 @@ export function SettlementPaymentScreen({
   route,
 }: StackScreenProps<'SettlementPayment'>): ReactElement {
   const { t } = useTranslation('settlement');
-  const { data: settlement, error, refetch } = useSettlement(route.params.settlementId);
+  const query = useSettlement(route.params.settlementId);
+  const settlement = query.data;
   if (settlement) {
     // The key resets the prefilled amount if a refresh changes what is due.
     return (
@@ -82,9 +76,5 @@ export function SettlementPaymentScreen({
       />
     );
   }
-  return (
-    <StackScreen title={t('payment.action')}>
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows rowCount={1} />}
-    </StackScreen>
-  );
+  return <PendingScreen title={t('payment.action')} query={query} />;
 }

@@ -12,7 +12,7 @@ import {
 } from '../../components';
 import { useBazaar } from '../../hooks/useBazaar';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useIsServerUnreachable } from '../../hooks/useIsServerUnreachable';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { CloseSaleStep } from './components/CloseSaleStep';
 import { GenerateStep } from './components/GenerateStep';
@@ -27,7 +27,7 @@ export function SettlementScreen(): ReactElement {
   const openTab = useOpenTab();
   const [filters, setFilters] = useState<SettlementFilters>({});
   const query = useSettlementList(filters);
-  const isServerUnreachable = useIsServerUnreachable(query.error);
+  const isOffline = useIsOffline(query.error);
   const header = {
     title: t('common:destinations.Settlement'),
     subtitle: bazaar.closedAt
@@ -35,7 +35,7 @@ export function SettlementScreen(): ReactElement {
       : bazaar.name,
   };
 
-  if (isServerUnreachable) {
+  if (isOffline) {
     return (
       <TabScreen {...header}>
         <OnlineNeededState onRetry={query.refetch} />

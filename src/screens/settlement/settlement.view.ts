@@ -37,20 +37,6 @@ export function formatPayoutFormula(settlement: Settlement, { formatAmount }: Fo
   return `${formula} ${operator}\u00a0${formatAmount(Math.abs(adjustmentCents))}`;
 }
 
-/** Whether a late sale or another paid amount makes the status alone misleading. */
-export function hasUnexpectedBalance({
-  status,
-  outstandingCents,
-  payoutCents,
-}: Settlement): boolean {
-  return status !== 'draft' && outstandingCents !== (status === 'paid' ? 0 : payoutCents);
-}
-
-/** The amount that sales counted after finalizing add to the final payout. */
-export function getLatePayoutCents(amounts: Settlement | SettlementTotals): number {
-  return amounts.outstandingCents + amounts.paidCents - amounts.payoutCents;
-}
-
 function getAdjustmentLines(amounts: Settlement | SettlementTotals): AmountLine[] {
   return [
     { label: i18n.t('settlement:lines.waived'), cents: amounts.waivedCents },

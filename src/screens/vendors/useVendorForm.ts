@@ -5,7 +5,7 @@ import type { Vendor } from '../../api/generated';
 import { useCreateVendor, useUpdateVendor } from '../../api/vendors';
 import { useAppForm, type AppForm } from '../../components';
 import { useBazaar } from '../../hooks/useBazaar';
-import { useLocale } from '../../hooks/useLocale';
+import { useFormatter } from '../../hooks/useFormatter';
 import { getChangedFields } from '../../utils/changedFields';
 import {
   buildVendorFields,
@@ -20,9 +20,9 @@ export function useVendorForm(
   onSuccess: (savedVendor: Vendor) => void,
 ): AppForm<VendorFormValues> {
   const { role } = useBazaar();
-  const locale = useLocale();
+  const formatter = useFormatter();
   const [id] = useState(() => vendor?.id ?? createUuid());
-  const [defaultValues] = useState(() => getVendorFormValues(vendor ?? {}, locale));
+  const [defaultValues] = useState(() => getVendorFormValues(vendor ?? {}, formatter));
   const createVendor = useCreateVendor();
   const updateVendor = useUpdateVendor(id);
 

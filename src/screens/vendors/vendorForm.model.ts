@@ -1,13 +1,16 @@
 import { mixed, object, type ObjectSchema } from 'yup';
 
 import type { ParticipationFeeStatus, Role, Vendor, VendorCreate } from '../../api/generated';
-import { parseCents } from '../../utils/amount';
+import { MAX_VENDOR_NUMBER } from '../../sync/saleLimits';
+import { parsePercentage } from '../../utils/amount';
 import {
   createCommissionSchema,
   createEmailSchema,
   createIntegerSchema,
   createTextSchema,
+  nameSchema,
 } from '../../utils/fieldSchemas';
+import type { Formatter } from '../../utils/formatter';
 import { formatIban } from './vendor.view';
 
 export interface VendorFormValues {
@@ -22,8 +25,8 @@ export interface VendorFormValues {
 }
 
 export const vendorFormSchema: ObjectSchema<VendorFormValues> = object({
-  name: createTextSchema({ isRequired: true, maxLength: 100 }),
-  number: createIntegerSchema({ min: 1, max: 9999 }),
+  name: nameSchema,
+  number: createIntegerSchema({ min: 1, max: MAX_VENDOR_NUMBER }),
   phone: createTextSchema({ maxLength: 40 }),
   email: createEmailSchema(),
   payoutNote: createTextSchema({ maxLength: 500 }),
@@ -33,7 +36,10 @@ export const vendorFormSchema: ObjectSchema<VendorFormValues> = object({
   participationFeeStatus: mixed<ParticipationFeeStatus>().defined(),
 });
 
-export function getVendorFormValues(vendor: Partial<Vendor>, locale: string): VendorFormValues {
+export function getVendorFormValues(
+  vendor: Partial<Vendor>,
+  { formatPercentageInput }: Formatter,
+): VendorFormValues {
   return {
     name: vendor.name ?? '',
     number: vendor.number?.toString() ?? '',
@@ -41,7 +47,8 @@ export function getVendorFormValues(vendor: Partial<Vendor>, locale: string): Ve
     email: vendor.email ?? '',
     payoutNote: vendor.payoutNote ?? '',
     iban: formatIban(vendor.iban ?? ''),
-    commissionPct: vendor.commissionPct?.toLocaleString(locale) ?? '',
+    commissionPct:
+      vendor.commissionPct === undefined ? '' : formatPercentageInput(vendor.commissionPct),
     participationFeeStatus: vendor.participationFeeStatus ?? 'due',
   };
 }
@@ -59,7 +66,7 @@ export function buildVendorFields(
   return {
     ...contactFields,
     iban,
-    commissionPct: commissionPct === '' ? null : parseCents(commissionPct) / 100,
+    commissionPct: commissionPct === '' ? null : parsePercentage(commissionPct),
     participationFeeStatus,
   };
 }

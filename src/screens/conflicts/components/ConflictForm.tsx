@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Conflict } from '../../../api/generated';
 import { AppButton, AppText, StackScreen } from '../../../components';
 import { useFormatter } from '../../../hooks/useFormatter';
-import type { LineCorrections } from '../../sales/sale.model';
-import { describeVoid } from '../../sales/sale.view';
+import type { LineCorrections } from '../../sales/correction.model';
+import { describeVoid, getVoidLabel } from '../../sales/sale.view';
 import { useSaleReplacement } from '../../sales/useSaleReplacement';
 import {
   getOtherCandidates,
@@ -34,7 +34,7 @@ export function ConflictForm({
   children,
   ...headerProps
 }: ConflictFormProps): ReactElement {
-  const { t } = useTranslation(['conflicts', 'sales']);
+  const { t } = useTranslation('conflicts');
   const formatter = useFormatter();
   const { replaceSale, isBusy } = useSaleReplacement();
   const [selectedSaleId, setSelectedSaleId] = useState(conflict.sale.id);
@@ -49,7 +49,6 @@ export function ConflictForm({
   const lines = getReplacementLines(candidate, resolution, corrections);
   const { sale } = candidate;
   const isKept = resolution === 'countLateSale' || resolution === 'keepItems';
-  const voidLabel = t(lines.length === 0 ? 'sales:void.confirm' : 'sales:correction.submit');
 
   return (
     <StackScreen
@@ -68,7 +67,7 @@ export function ConflictForm({
               : describeVoid(sale, lines, formatter)}
           </AppText>
           <AppButton
-            label={isKept ? t('countSale') : voidLabel}
+            label={isKept ? t('countSale') : getVoidLabel(lines)}
             isLoading={isBusy}
             onPress={() => {
               replaceSale(sale.id, lines, t('resolved'));

@@ -10,7 +10,7 @@ import { joinCaption } from '../../../utils/text';
 import { LineRow } from '../../register/components/LineRow';
 import { getLineTitle } from '../../register/line.view';
 import { LineCorrectionSheet } from '../../sales/components/LineCorrectionSheet';
-import type { LineCorrections } from '../../sales/sale.model';
+import type { LineCorrections } from '../../sales/correction.model';
 import { addDefaultRemovals, type Candidate, type Dispute } from '../conflict.model';
 
 interface DisputeListProps {
@@ -21,7 +21,7 @@ interface DisputeListProps {
 }
 
 export function DisputeList({ candidate, corrections, onChange }: DisputeListProps): ReactElement {
-  const { t } = useTranslation(['conflicts', 'register']);
+  const { t } = useTranslation(['conflicts', 'vendors']);
   const [editedLine, setEditedLine] = useState<CartLine | null>(null);
 
   function renderDispute({ line, reason }: Dispute): ReactElement {
@@ -34,7 +34,7 @@ export function DisputeList({ candidate, corrections, onChange }: DisputeListPro
           tone="error"
           caption={joinCaption(
             line.item?.code,
-            t('register:line.vendor', { vendorNumber: line.vendorNumber }),
+            t('vendors:numbered', { number: line.vendorNumber }),
             reason !== 'already_sold' && t(`dispute.${reason}`),
           )}
           accessory={

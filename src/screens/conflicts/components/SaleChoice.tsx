@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Card, FittedText, SectionHeader } from '../../../components';
-import { formatRecentTime } from '../../../components/scanning/itemText';
 import { useServices } from '../../../context/ServicesContext';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { createStylesHook } from '../../../theme';
+import { formatRecentTime } from '../../../utils/formatter';
 import { joinCaption } from '../../../utils/text';
 import type { SaleRecord } from '../../sales/sale.model';
 

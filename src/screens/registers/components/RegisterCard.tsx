@@ -6,10 +6,10 @@ import { View } from 'react-native';
 
 import type { RegisterDetail } from '../../../api/generated';
 import { AppText, Badge, DetailLine, Row, RowGroup } from '../../../components';
-import { formatRecentTime } from '../../../components/scanning/itemText';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useOpenTab } from '../../../hooks/useOpenTab';
 import { createStylesHook } from '../../../theme';
+import { formatRecentTime } from '../../../utils/formatter';
 import { getDifferenceBadge } from '../register.view';
 import { RegisterRow } from './RegisterRow';
 

@@ -16,7 +16,7 @@ import { joinCaption } from '../../../utils/text';
 import { ManualLineSheet } from '../../register/components/ManualLineSheet';
 import { PriceSheet } from '../../register/components/PriceSheet';
 import { getLineCaption, getLineTitle } from '../../register/line.view';
-import { isItemAvailable, type LineCorrections } from '../sale.model';
+import { isItemAvailable, type LineCorrections } from '../correction.model';
 
 const editors = [
   { name: 'item', icon: Barcode },

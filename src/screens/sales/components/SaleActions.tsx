@@ -9,7 +9,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import type { CartLine } from '../../../storage/types';
 import { ShareReceiptButton } from '../../receipt/components/ShareReceiptButton';
 import type { SaleRecord } from '../sale.model';
-import { describeVoid } from '../sale.view';
+import { describeVoid, getVoidLabel } from '../sale.view';
 import { useSaleReplacement } from '../useSaleReplacement';
 
 interface SaleActionsProps {
@@ -52,7 +52,7 @@ export function SaleActions({ sale, canVoid, correctedLines }: SaleActionsProps)
           {describeVoid(sale, correctedLines, formatter)}
         </AppText>
         <AppButton
-          label={t(isEmpty ? 'void.confirm' : 'correction.submit')}
+          label={getVoidLabel(correctedLines)}
           isLoading={isBusy}
           onPress={() => {
             replaceSale(sale.id, correctedLines, t(isEmpty ? 'void.done' : 'correction.done'));

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Row } from '../../../components';
-import { formatRecentTime } from '../../../components/scanning/itemText';
 import { useServices } from '../../../context/ServicesContext';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { LocalSale } from '../../../storage/types';
 import { createStylesHook } from '../../../theme';
+import { formatRecentTime } from '../../../utils/formatter';
 import { joinCaption } from '../../../utils/text';
 import { RejectionBanner } from './RejectionBanner';
 import { SaleBadge } from './SaleBadge';

@@ -11,9 +11,9 @@ import {
   StatusBadge,
   TabScreen,
 } from '../../../components';
+import { ConflictBanner } from '../../conflicts/components/ConflictBanner';
 import { useBazaarStatusAction } from '../useBazaarStatusAction';
 import { AmountHeading } from './AmountHeading';
-import { ConflictBanner } from './SettlementBanners';
 import type { StepProps } from './stepProps';
 
 const STEP_NAMES = ['close', 'check', 'pay'] as const;

@@ -26,10 +26,10 @@ function SoldLineRow({ line }: { line: SettlementLine }): ReactElement {
 }
 
 function UnsoldItemBadge({ item }: { item: UnsoldItem }): ReactElement | null {
-  const { t } = useTranslation('settlement');
+  const { t } = useTranslation('pickup');
   if (item.pickupStatus) {
     const tone = item.pickupStatus === 'missing' ? 'error' : 'neutral';
-    return <Badge tone={tone} label={t(`detail.pickup.${item.pickupStatus}`)} />;
+    return <Badge tone={tone} label={t(`status.${item.pickupStatus}`)} />;
   }
   // A sold item is listed as unsold only while its sale is in conflict.
   if (item.status === 'sold') {

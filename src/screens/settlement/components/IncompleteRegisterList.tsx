@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { RegisterDetail } from '../../../api/generated';
 import { Banner, OptionRow } from '../../../components';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { getIncompleteRegisters } from '../../registers/register.model';
 import { getRegisterName } from '../../registers/register.view';
 
 interface IncompleteRegisterListProps {
@@ -21,7 +22,7 @@ export function IncompleteRegisterList({
 }: IncompleteRegisterListProps): ReactElement | null {
   const { t } = useTranslation('settlement');
   const { formatAmount, formatDateTime } = useFormatter();
-  const incompleteRegisters = registers.filter((register) => !register.isSyncComplete);
+  const incompleteRegisters = getIncompleteRegisters(registers);
   const firstRegister = incompleteRegisters.at(0);
   if (!firstRegister) {
     return null;

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Settlement, SettlementTotals } from '../../../api/generated';
 import { DetailLine, Separator } from '../../../components';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { getLatePayoutCents, type AmountLine } from '../settlement.view';
+import { getLatePayoutCents } from '../settlement.model';
+import type { AmountLine } from '../settlement.view';
 
 interface PayoutCalculationProps {
   /** The lines whose sum is `amounts.payoutCents`. */

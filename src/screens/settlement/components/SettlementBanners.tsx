@@ -8,26 +8,11 @@ import { useRegisterList } from '../../../api/registers';
 import { Banner } from '../../../components';
 import { useBazaar } from '../../../hooks/useBazaar';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { ConflictBanner } from '../../conflicts/components/ConflictBanner';
+import { getIncompleteRegisters } from '../../registers/register.model';
 import { getRegisterName } from '../../registers/register.view';
-import { getLatePayoutCents } from '../settlement.view';
-
-export function ConflictBanner({ conflictCount }: { conflictCount: number }): ReactElement | null {
-  const { t } = useTranslation('settlement');
-  const navigation = useNavigation();
-  if (conflictCount === 0) {
-    return null;
-  }
-  return (
-    <Banner
-      tone="error"
-      title={t('checks.conflicts', { count: conflictCount })}
-      message={t('checks.conflictsMessage')}
-      onPress={() => {
-        navigation.navigate('Conflicts');
-      }}
-    />
-  );
-}
+import { getLatePayoutCents } from '../settlement.model';
+import { PlaceholderVendorBanner } from './PlaceholderVendorBanner';
 
 /** Renders a banner for each condition that makes the figures of `list` incomplete. */
 export function SettlementBanners({ list }: { list: SettlementList }): ReactElement {
@@ -36,7 +21,7 @@ export function SettlementBanners({ list }: { list: SettlementList }): ReactElem
   const { status, settlementMode } = useBazaar();
   const { formatAmount } = useFormatter();
   const { data: registers = [] } = useRegisterList();
-  const incompleteRegisters = registers.filter((register) => !register.isSyncComplete);
+  const incompleteRegisters = getIncompleteRegisters(registers);
   const incompleteRegister = incompleteRegisters.at(0);
   const placeholderVendor = list.placeholderVendors.at(0);
   const latePayoutCents = status === 'settled' ? getLatePayoutCents(list.totals) : 0;
@@ -73,13 +58,9 @@ export function SettlementBanners({ list }: { list: SettlementList }): ReactElem
         />
       )}
       {placeholderVendor && (
-        <Banner
-          tone="info"
-          title={t('placeholder.title', { number: placeholderVendor.number })}
-          message={t('placeholder.message')}
-          onPress={() => {
-            navigation.navigate('VendorForm', { vendorId: placeholderVendor.id });
-          }}
+        <PlaceholderVendorBanner
+          vendorId={placeholderVendor.id}
+          vendorNumber={placeholderVendor.number}
         />
       )}
     </>

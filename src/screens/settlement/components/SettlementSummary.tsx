@@ -1,38 +1,34 @@
-import { useNavigation } from '@react-navigation/native';
 import Landmark from 'lucide-react-native/icons/landmark';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SettlementDetail } from '../../../api/generated';
-import { AppText, Banner, Card, QrCode, Row, Separator, Sheet } from '../../../components';
+import { AppText, Card, QrCode, Row, Separator, Sheet } from '../../../components';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { formatIban } from '../../vendors/vendor.view';
 import { getPayoutLines, getSettlementVendorName } from '../settlement.view';
 import { AmountHeading } from './AmountHeading';
 import { CashBreakdownCard } from './CashBreakdownCard';
 import { PayoutCalculation } from './PayoutCalculation';
-import { SettlementBadge } from './SettlementRow';
+import { PlaceholderVendorBanner } from './PlaceholderVendorBanner';
+import { SettlementBadge } from './SettlementBadge';
 
 /** One vendor's payout, how it is calculated, and how to hand it over. */
 export function SettlementSummary({ settlement }: { settlement: SettlementDetail }): ReactElement {
   const { t } = useTranslation('settlement');
-  const navigation = useNavigation();
   const formatter = useFormatter();
   const transferSheet = useDisclosure();
   const { paidAt, payoutNote, epcPayload } = settlement;
-  const groupedIban = settlement.iban?.match(/.{1,4}/g)?.join(' ');
+  const groupedIban = settlement.iban ? formatIban(settlement.iban) : undefined;
 
   return (
     <>
       {settlement.isPlaceholder && (
-        <Banner
-          tone="info"
-          title={t('placeholder.title', { number: settlement.vendorNumber })}
-          message={t('placeholder.message')}
-          onPress={() => {
-            navigation.navigate('VendorForm', { vendorId: settlement.vendorId });
-          }}
+        <PlaceholderVendorBanner
+          vendorId={settlement.vendorId}
+          vendorNumber={settlement.vendorNumber}
         />
       )}
       <Card>

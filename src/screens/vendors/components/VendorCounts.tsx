@@ -5,11 +5,12 @@ import type { ItemCounts } from '../../../api/generated';
 import { Columns, StatCard } from '../../../components';
 import { useBazaar } from '../../../hooks/useBazaar';
 import { countActiveItems, countUnsoldItems } from '../../../utils/itemCounts';
+import { isIntakeOpen } from '../../items/intakeAccess';
 
 export function VendorCounts({ itemCounts }: { itemCounts: ItemCounts }): ReactElement {
   const { t } = useTranslation('vendors');
   const { useLabels, status, maxItemsPerVendor: max } = useBazaar();
-  const needsLabels = useLabels && (status === 'setup' || status === 'open');
+  const needsLabels = useLabels && isIntakeOpen({ status });
 
   return (
     <Columns>

@@ -1,8 +1,8 @@
 import { getErrorKind } from '../api/apiError';
 import { useIsOnline } from './useIsOnline';
 
-/** For screens that show the online-needed notice instead of cached data. */
-export function useIsServerUnreachable(queryError: unknown): boolean {
+/** Whether the device is offline, or the request behind `queryError` got no response. */
+export function useIsOffline(queryError: unknown): boolean {
   const isOnline = useIsOnline();
   return !isOnline || getErrorKind(queryError) === 'network';
 }

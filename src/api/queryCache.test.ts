@@ -1,11 +1,11 @@
 import { MutationObserver, QueryObserver } from '@tanstack/react-query';
 
 import { POLL_DELAY_MS, setUpTestRegisters } from '../../dev/testing/testRegister';
-import { fetchBazaarList } from '../api/bazaarList';
-import { createVendor, listMemberships, listVendors } from '../api/generated';
-import { BAZAAR_LIST_QUERY_KEY, getBazaarQueryKey } from '../api/queryKeys';
-import { selectBazaar } from './bazaarRefresh';
+import { selectBazaar } from '../sync/bazaarSelection';
+import { fetchBazaarList } from './bazaarList';
+import { createVendor, listMemberships, listVendors } from './generated';
 import { openQueryCache } from './queryCache';
+import { BAZAAR_LIST_QUERY_KEY, getBazaarQueryKey } from './queryKeys';
 
 const startRegister = setUpTestRegisters();
 const PHONE_NUMBER = '+49 170 1234567';

@@ -6,17 +6,19 @@ import {
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 
-import { createQueryClient, refreshQueries } from '../api/queryClient';
+import type { DeviceServices } from '../services/types';
+import { addNotice } from '../storage/syncStatusSlice';
+import type { Device } from '../sync/device';
+import { removeListedBazaar, upsertListedBazaar } from './bazaarList';
+import type { Bazaar } from './generated';
+import { createQueryClient, refreshQueries } from './queryClient';
 import {
   getBazaarQueryPrefix,
   isPersistedQueryKey,
   LOCAL_QUERY_PREFIX,
   LOCAL_SALES_QUERY_PREFIX,
-} from '../api/queryKeys';
-import { watchRoleChanges } from '../api/roleChanges';
-import type { DeviceServices } from '../services/types';
-import { addNotice } from '../storage/syncStatusSlice';
-import type { Device } from './device';
+} from './queryKeys';
+import { watchRoleChanges } from './roleChanges';
 
 export interface QueryCache {
   queryClient: QueryClient;
@@ -58,12 +60,21 @@ export async function openQueryCache(
     queryClient.clear();
   }
   const roleWatcher = watchRoleChanges(queryClient);
-  if (selectedBazaar) {
-    roleWatcher.receiveBazaar(selectedBazaar);
+
+  function receiveBazaar(bazaar: Bazaar): void {
+    roleWatcher.setRole(bazaar.id, bazaar.role);
+    upsertListedBazaar(queryClient, bazaar);
   }
 
-  events.on('bazaarReceived', roleWatcher.receiveBazaar);
-  events.on('membershipEnded', roleWatcher.removeBazaar);
+  if (selectedBazaar) {
+    receiveBazaar(selectedBazaar);
+  }
+
+  events.on('bazaarReceived', receiveBazaar);
+  events.on('membershipEnded', (bazaarId) => {
+    roleWatcher.setRole(bazaarId, undefined);
+    removeListedBazaar(queryClient, bazaarId);
+  });
   events.on('serverDataChanged', (bazaarId) => {
     refreshQueries(queryClient, bazaarId === null ? [] : getBazaarQueryPrefix(bazaarId));
   });
