@@ -138,6 +138,89 @@ func TestRevokingInTheNextBazaarEndsTheEarlierLink(t *testing.T) {
 	assert.Equal(t, http.StatusNotFound, f.openOverview().status)
 }
 
+func TestNonMemberOfTheLatestBazaarCannotShareALink(t *testing.T) {
+	f := newFixture(t, nil)
+	helper := f.organizer.AddMember(f.bazaarID, api.RoleHelper)
+	f.organizer.OpenBazaar(f.bazaarID)
+	f.copyBazaar(true)
+
+	helper.Post(buildLinkPath(f.vendor), nil).RequireProblem(http.StatusForbidden, api.ErrorCodeForbidden)
+}
+
+func TestNonMemberOfTheLatestBazaarCannotShareALinkWhileItsPortalIsDisabled(t *testing.T) {
+	f := newFixture(t, nil)
+	helper := f.organizer.AddMember(f.bazaarID, api.RoleHelper)
+	f.organizer.OpenBazaar(f.bazaarID)
+	f.organizer.Patch(apitest.BuildPath(f.copyBazaar(true).BazaarID), apitest.JSON{"useVendorPortal": false}).RequireStatus(http.StatusOK)
+
+	helper.Post(buildLinkPath(f.vendor), nil).RequireProblem(http.StatusForbidden, api.ErrorCodeForbidden)
+}
+
+func TestNonMemberOfTheLatestBazaarCannotRevokeALink(t *testing.T) {
+	f := newFixture(t, nil)
+	helper := f.organizer.AddMember(f.bazaarID, api.RoleHelper)
+	f.organizer.OpenBazaar(f.bazaarID)
+	f.copyBazaar(true)
+
+	helper.Delete(buildLinkPath(f.vendor)).RequireProblem(http.StatusForbidden, api.ErrorCodeForbidden)
+}
+
+func TestHelperOfTheLatestBazaarSharesALinkBeforeAnySettlement(t *testing.T) {
+	f := newFixture(t, nil)
+	f.organizer.OpenBazaar(f.bazaarID)
+	nextVendor := f.copyBazaar(true)
+	helper := f.organizer.AddMember(nextVendor.BazaarID, api.RoleHelper)
+
+	actual := apitest.Decode[api.PortalLink](helper.Post(buildLinkPath(nextVendor), nil), http.StatusOK)
+
+	assert.Equal(t, f.link, actual.URL)
+}
+
+func TestHelperCannotShareALinkOfASettledBazaar(t *testing.T) {
+	f := newFixture(t, nil)
+	helper := f.organizer.AddMember(f.bazaarID, api.RoleHelper)
+	f.organizer.SettleBazaar(f.organizer.OpenBazaar(f.bazaarID).ID)
+
+	helper.Post(buildLinkPath(f.vendor), nil).RequireProblem(http.StatusForbidden, api.ErrorCodeForbidden)
+}
+
+func TestHelperCannotCreateALinkInASettledBazaar(t *testing.T) {
+	f := newFixture(t, nil)
+	helper := f.organizer.AddMember(f.bazaarID, api.RoleHelper)
+	vendorWithoutLink := f.organizer.CreateVendor(f.bazaarID, nil)
+	f.organizer.SettleBazaar(f.organizer.OpenBazaar(f.bazaarID).ID)
+
+	helper.Post(buildLinkPath(vendorWithoutLink), nil).RequireProblem(http.StatusForbidden, api.ErrorCodeForbidden)
+}
+
+func TestHelperCannotShareALinkThatShowsAnEarlierSettlement(t *testing.T) {
+	f := newFixture(t, nil)
+	f.organizer.OpenBazaar(f.bazaarID)
+	nextVendor := f.copyBazaar(true)
+	helper := f.organizer.AddMember(nextVendor.BazaarID, api.RoleHelper)
+	f.organizer.SettleBazaar(f.bazaarID)
+
+	helper.Post(buildLinkPath(nextVendor), nil).RequireProblem(http.StatusForbidden, api.ErrorCodeForbidden)
+}
+
+func TestOrganizerSharesALinkOfASettledBazaar(t *testing.T) {
+	f := newFixture(t, nil)
+	f.organizer.SettleBazaar(f.organizer.OpenBazaar(f.bazaarID).ID)
+
+	assert.Equal(t, f.link, f.createLink(f.vendor))
+}
+
+func TestLinkCreatedAfterACarryOverBelongsToOneBazaar(t *testing.T) {
+	f := newFixture(t, apitest.JSON{"name": "March"})
+	vendorWithoutLink := f.organizer.CreateVendor(f.bazaarID, nil)
+	f.organizer.OpenBazaar(f.bazaarID)
+	f.copyBazaar(true)
+
+	actual := openPage(t, f.createLink(vendorWithoutLink))
+
+	assert.Equal(t, "March", actual.readText("h1"))
+}
+
 func TestLinkDoesNotFollowACopyWithoutItems(t *testing.T) {
 	f := newFixture(t, apitest.JSON{"name": "March"})
 	f.organizer.OpenBazaar(f.bazaarID)

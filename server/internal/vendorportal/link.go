@@ -12,7 +12,8 @@ import (
 	"tagtill/server/internal/database/dbgen"
 )
 
-// CreateLink returns the URL of a vendor's link, and creates the link if none is active.
+// CreateLink returns the URL of a vendor's link, and creates the link if none is active. Whoever
+// has the URL can open it, so the actor needs access to everything that the link shows.
 func (s *Service) CreateLink(ctx context.Context, actor authz.Actor, bazaarID, vendorID uuid.UUID) (url string, err error) {
 	if _, err := s.authorize(ctx, actor, bazaarID, authz.SharePortalLinks); err != nil {
 		return "", err
@@ -22,15 +23,18 @@ func (s *Service) CreateLink(ctx context.Context, actor authz.Actor, bazaarID, v
 		if err != nil {
 			return err
 		}
+		linkedVendor, err := issueLink(ctx, tx, vendorID)
+		if err != nil {
+			return err
+		}
+		if err := requireShareAccess(ctx, tx, *linkedVendor.PortalToken); err != nil {
+			return err
+		}
+		url = s.buildVendorURL(linkedVendor)
 		if vendor.PortalToken != nil {
-			url = s.buildVendorURL(*vendor)
 			return database.ErrUnchanged
 		}
-		linkedVendor, err := issueLink(ctx, tx, vendorID)
-		if err == nil {
-			url = s.buildVendorURL(linkedVendor)
-		}
-		return err
+		return nil
 	})
 	return url, err
 }
@@ -45,6 +49,13 @@ func (s *Service) RevokeLink(ctx context.Context, actor authz.Actor, bazaarID, v
 		}
 		if vendor.PortalToken == nil {
 			return database.ErrUnchanged
+		}
+		linkedBazaars, err := tx.ListLinkedBazaars(ctx, *vendor.PortalToken)
+		if err != nil {
+			return err
+		}
+		if err := requireLatestBazaarAccess(ctx, tx, linkedBazaars); err != nil {
+			return err
 		}
 		return tx.RevokePortalToken(ctx, *vendor.PortalToken)
 	})

@@ -27,7 +27,7 @@ type Session struct {
 	Actor  authz.Actor
 	Bazaar dbgen.Bazaar
 
-	periods []dbgen.ListPortalPeriodsRow
+	linkedBazaars []dbgen.ListLinkedBazaarsRow
 }
 
 // Result is a vendor's settlement in a settled bazaar.
@@ -40,15 +40,16 @@ type Result struct {
 
 // Authenticate returns the session of a link's token.
 func (s *Service) Authenticate(ctx context.Context, token string) (Session, error) {
-	periods, err := s.db.ListPortalPeriods(ctx, token)
+	linkedBazaars, err := s.db.ListLinkedBazaars(ctx, token)
 	if err != nil {
 		return Session{}, err
 	}
-	if len(periods) == 0 {
+	linkedBazaars = slices.DeleteFunc(linkedBazaars, func(linked dbgen.ListLinkedBazaarsRow) bool { return !linked.Bazaar.UseVendorPortal })
+	if len(linkedBazaars) == 0 {
 		return Session{}, errUnknownLink
 	}
-	latest := periods[0]
-	return Session{Actor: authz.NewVendorActor(latest.Bazaar.ID, latest.VendorID), Bazaar: latest.Bazaar, periods: periods}, nil
+	latest := linkedBazaars[0]
+	return Session{Actor: authz.NewVendorActor(latest.Bazaar.ID, latest.VendorID), Bazaar: latest.Bazaar, linkedBazaars: linkedBazaars}, nil
 }
 
 // ListSoldLines returns the sale lines that the vendor's settlement counts, or would count now.
@@ -59,18 +60,18 @@ func (s *Service) ListSoldLines(ctx context.Context, session Session) ([]dbgen.L
 // ListResults returns the vendor's results in all bazaars of the link, latest first.
 func (s *Service) ListResults(ctx context.Context, session Session) ([]Result, error) {
 	var vendorIDs []uuid.UUID
-	for _, period := range session.periods {
-		if period.Bazaar.Status == dbgen.BazaarStatusSettled {
-			vendorIDs = append(vendorIDs, period.VendorID)
+	for _, linked := range session.linkedBazaars {
+		if linked.Bazaar.Status == dbgen.BazaarStatusSettled {
+			vendorIDs = append(vendorIDs, linked.VendorID)
 		}
 	}
 	settlements, err := s.db.ListSettlementsByVendorID(ctx, vendorIDs)
 	var results []Result
-	for _, period := range session.periods {
-		index := slices.IndexFunc(settlements, func(row dbgen.Settlement) bool { return row.VendorID == period.VendorID })
+	for _, linked := range session.linkedBazaars {
+		index := slices.IndexFunc(settlements, func(row dbgen.Settlement) bool { return row.VendorID == linked.VendorID })
 		if index >= 0 {
-			actor := authz.NewVendorActor(period.Bazaar.ID, period.VendorID)
-			results = append(results, Result{Settlement: settlements[index], Bazaar: period.Bazaar, Actor: actor})
+			actor := authz.NewVendorActor(linked.Bazaar.ID, linked.VendorID)
+			results = append(results, Result{Settlement: settlements[index], Bazaar: linked.Bazaar, Actor: actor})
 		}
 	}
 	return results, err

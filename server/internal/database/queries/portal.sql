@@ -11,10 +11,11 @@ WITH revoked AS (
 DELETE FROM vendor_sign_ups USING revoked
 WHERE vendor_sign_ups.bazaar_id = revoked.bazaar_id AND vendor_sign_ups.email = revoked.email;
 
--- name: ListPortalPeriods :many
+-- Includes the bazaars whose portal is disabled.
+-- name: ListLinkedBazaars :many
 SELECT sqlc.embed(bazaars), vendors.id AS vendor_id
 FROM vendors JOIN bazaars ON bazaars.id = vendors.bazaar_id
-WHERE portal_token = @token::text AND use_vendor_portal
+WHERE portal_token = @token::text
 ORDER BY bazaars.created_at DESC;
 
 -- name: ListSettlementsByVendorID :many
