@@ -121,3 +121,14 @@ func TestDeletionRemovesABazaarInSetupThatHasNoOtherMember(t *testing.T) {
 	assert.Empty(t, findTablesContaining(t, server, "Private draft"))
 	helper.Get(apitest.BuildPath(sharedBazaar.ID)).RequireStatus(http.StatusOK)
 }
+
+func TestDeletionRemovesABazaarInSetupDespiteAnOpenInvitation(t *testing.T) {
+	server, organizer := setUpUser(t)
+	bazaar := organizer.CreateBazaar(nil)
+	organizer.CreateVendor(bazaar.ID, apitest.JSON{"name": "Wilhelmine"})
+	organizer.InviteMember(bazaar.ID, "carl@example.org", api.RoleHelper)
+
+	sendDeletion(organizer, apitest.Password).RequireStatus(http.StatusNoContent)
+
+	assert.Empty(t, findTablesContaining(t, server, "Wilhelmine"))
+}

@@ -133,11 +133,21 @@ func (s *Service) issueCode(ctx context.Context, tx *database.BazaarTx, membersh
 		ID:        membershipID,
 		CodeHash:  onetimecode.Hash(code),
 		ExpiresAt: time.Now().Add(invitationLifetime),
+		IssuedBy:  tx.Actor.UserID,
 	})
 	if err != nil {
 		return Member{}, err
 	}
 	return Member{Membership: invitation, InvitationCode: &code}, s.mailInvitation(ctx, tx, invitation, code)
+}
+
+// expireIssuedInvitations invalidates the codes that member has seen, with which they could regain
+// their role. ResendInvitation makes such an invitation usable again.
+func expireIssuedInvitations(ctx context.Context, tx *database.BazaarTx, member Member) error {
+	if member.UserID == nil {
+		return nil
+	}
+	return tx.ExpireIssuedInvitations(ctx, dbgen.ExpireIssuedInvitationsParams{BazaarID: tx.Bazaar.ID, IssuedBy: *member.UserID})
 }
 
 func (s *Service) mailInvitation(ctx context.Context, tx *database.BazaarTx, invitation dbgen.Membership, code string) error {

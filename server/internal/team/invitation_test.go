@@ -122,6 +122,37 @@ func TestRemovedMemberRejoinsOnlyWithANewCode(t *testing.T) {
 	postAcceptance(volunteer, *organizer.InviteMember(bazaarID, invitedEmail, api.RoleHelper).InvitationCode).RequireStatus(http.StatusOK)
 }
 
+func TestRemovingAnOrganizerExpiresTheCodesThatTheyIssued(t *testing.T) {
+	_, organizer, bazaarID := setUpBazaar(t)
+	issuer := organizer.AddMember(bazaarID, api.RoleOrganizer)
+	code := *issuer.InviteMember(bazaarID, invitedEmail, api.RoleOrganizer).InvitationCode
+
+	organizer.Delete(organizer.FindMembershipPath(bazaarID, issuer)).RequireStatus(http.StatusNoContent)
+
+	postAcceptance(issuer, code).RequireProblem(http.StatusUnprocessableEntity, api.ErrorCodeInvalidCode)
+}
+
+func TestDemotingAnOrganizerExpiresTheCodesThatTheyResent(t *testing.T) {
+	server, organizer, bazaarID := setUpBazaar(t)
+	issuer := organizer.AddMember(bazaarID, api.RoleOrganizer)
+	resendPath := apitest.BuildPath(bazaarID, "memberships", organizer.InviteMember(bazaarID, invitedEmail, api.RoleOrganizer).ID, "resend")
+	code := *apitest.Decode[api.Membership](issuer.Post(resendPath, nil), http.StatusOK).InvitationCode
+
+	organizer.Patch(organizer.FindMembershipPath(bazaarID, issuer), api.MembershipUpdate{Role: api.RoleHelper}).RequireStatus(http.StatusOK)
+
+	postAcceptance(server.CreateUser("Carl"), code).RequireProblem(http.StatusUnprocessableEntity, api.ErrorCodeInvalidCode)
+}
+
+func TestRemovingAnOrganizerKeepsTheCodesOfOtherIssuers(t *testing.T) {
+	server, organizer, bazaarID := setUpBazaar(t)
+	otherOrganizer := organizer.AddMember(bazaarID, api.RoleOrganizer)
+	code := *organizer.InviteMember(bazaarID, invitedEmail, api.RoleCashier).InvitationCode
+
+	organizer.Delete(organizer.FindMembershipPath(bazaarID, otherOrganizer)).RequireStatus(http.StatusNoContent)
+
+	postAcceptance(server.CreateUser("Carl"), code).RequireStatus(http.StatusOK)
+}
+
 func TestWithdrawnInvitationAdmitsNobody(t *testing.T) {
 	server, organizer, bazaarID := setUpBazaar(t)
 	invitation := organizer.InviteMember(bazaarID, invitedEmail, api.RoleCashier)

@@ -71,6 +71,9 @@ func (s *Service) ChangeRole(
 		if err := refuseLastOrganizer(ctx, tx, member); err != nil {
 			return err
 		}
+		if err := expireIssuedInvitations(ctx, tx, member); err != nil {
+			return err
+		}
 		member.Membership, err = tx.UpdateMembershipRole(ctx, dbgen.UpdateMembershipRoleParams{ID: membershipID, Role: role})
 		if err != nil {
 			return err
@@ -92,6 +95,9 @@ func (s *Service) RemoveMember(ctx context.Context, actor authz.Actor, bazaarID,
 			return err
 		}
 		if err := refuseLastOrganizer(ctx, tx, member); err != nil {
+			return err
+		}
+		if err := expireIssuedInvitations(ctx, tx, member); err != nil {
 			return err
 		}
 		if err := tx.RemoveMembership(ctx, membershipID); err != nil {

@@ -26,14 +26,20 @@ SELECT EXISTS (
 );
 
 -- name: CountTeam :one
-SELECT count(*) AS member_count,
-       count(*) FILTER (WHERE role = 'organizer' AND status = 'active') AS organizer_count
-FROM memberships WHERE bazaar_id = @bazaar_id AND status <> 'removed';
+SELECT count(*) AS member_count, count(*) FILTER (WHERE role = 'organizer') AS organizer_count
+FROM memberships WHERE bazaar_id = @bazaar_id AND status = 'active';
 
 -- name: UpdateInvitationCode :one
-UPDATE memberships SET invitation_code_hash = @code_hash, invitation_expires_at = @expires_at::timestamptz
+UPDATE memberships
+SET invitation_code_hash = @code_hash, invitation_expires_at = @expires_at::timestamptz,
+    invitation_issued_by = @issued_by::uuid
 WHERE id = @id
 RETURNING *;
+
+-- The hash is cleared too, because now() can be earlier in an acceptance that waits for the bazaar lock.
+-- name: ExpireIssuedInvitations :exec
+UPDATE memberships SET invitation_code_hash = NULL, invitation_expires_at = least(invitation_expires_at, now())
+WHERE bazaar_id = @bazaar_id AND status = 'invited' AND invitation_issued_by = @issued_by::uuid;
 
 -- A used code matches only for the user who used it, so that a repeated request succeeds.
 -- name: GetMembershipByCode :one
