@@ -44,10 +44,7 @@ func (s *Service) UploadSale(
 		if sale, err = loadSale(ctx, tx, upload.ID); err != nil {
 			return err
 		}
-		if !isSameSale(sale, upload) {
-			return apperror.Unprocessable(apperror.CodeSaleIDReused, "id %s belongs to a different sale", upload.ID)
-		}
-		return database.ErrUnchanged
+		return checkRepeatedUpload(ctx, tx, sale, upload)
 	})
 	if err != nil {
 		return Sale{}, false, err
@@ -62,7 +59,8 @@ func recordUpload(ctx context.Context, tx *database.BazaarTx, upload Upload) (Sa
 	if err := validateUpload(upload); err != nil {
 		return Sale{}, err
 	}
-	if err := validateCashier(ctx, tx, upload.CashierID); err != nil {
+	cashierID, err := resolveCashier(ctx, tx, upload.CashierID)
+	if err != nil {
 		return Sale{}, err
 	}
 	lines, items, err := resolveLines(ctx, tx, upload.ID, upload.Lines)
@@ -82,7 +80,7 @@ func recordUpload(ctx context.Context, tx *database.BazaarTx, upload Upload) (Sa
 	row := dbgen.Sale{
 		ID:             upload.ID,
 		RegisterID:     upload.RegisterID,
-		CashierID:      upload.CashierID,
+		CashierID:      cashierID,
 		CreatedAt:      upload.CreatedAt,
 		TotalCents:     upload.TotalCents,
 		TenderedCents:  upload.TenderedCents,
@@ -127,17 +125,44 @@ func validateUpload(upload Upload) error {
 	return validateLines("lines", upload.Lines)
 }
 
-// validateCashier admits former members, whose sales another user can upload from the same device.
-func validateCashier(ctx context.Context, tx *database.BazaarTx, cashierID uuid.UUID) error {
+// resolveCashier returns the user under whom a sale is recorded. It admits former members, whose
+// sales another user can upload from the same device. If cashierID names no user, it returns the
+// uploader, because a restored backup lacks the accounts that were created after it.
+func resolveCashier(ctx context.Context, tx *database.BazaarTx, cashierID uuid.UUID) (uuid.UUID, error) {
 	if cashierID == tx.Actor.UserID {
-		return nil
+		return cashierID, nil
 	}
 	isMember, err := tx.HasEverBeenMember(ctx, dbgen.HasEverBeenMemberParams{BazaarID: tx.Bazaar.ID, UserID: cashierID})
 	if err != nil || isMember {
-		return err
+		return cashierID, err
 	}
-	return apperror.Invalid("cashierId", apperror.FieldNotFound,
-		"cashierId must name a current or former member of bazaar %s, received %s", tx.Bazaar.ID, cashierID)
+	isKnownUser, err := tx.IsKnownUser(ctx, cashierID)
+	if err != nil {
+		return uuid.Nil, err
+	}
+	if isKnownUser {
+		return uuid.Nil, apperror.Invalid("cashierId", apperror.FieldNotFound,
+			"cashierId must name a current or former member of bazaar %s, received %s", tx.Bazaar.ID, cashierID)
+	}
+	return tx.Actor.UserID, nil
+}
+
+// checkRepeatedUpload returns database.ErrUnchanged if sale was recorded from upload.
+func checkRepeatedUpload(ctx context.Context, tx *database.BazaarTx, sale Sale, upload Upload) error {
+	if upload.CashierID != sale.CashierID {
+		isKnownUser, err := tx.IsKnownUser(ctx, upload.CashierID)
+		if err != nil {
+			return err
+		}
+		if !isKnownUser {
+			// The sale was recorded under its first uploader, who need not be the actor.
+			upload.CashierID = sale.CashierID
+		}
+	}
+	if !isSameSale(sale, upload) {
+		return apperror.Unprocessable(apperror.CodeSaleIDReused, "id %s belongs to a different sale", upload.ID)
+	}
+	return database.ErrUnchanged
 }
 
 func isSameSale(sale Sale, upload Upload) bool {

@@ -6,6 +6,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"tagtill/server/api"
@@ -170,14 +171,52 @@ func TestSaleOfAFormerMemberKeepsItsCashier(t *testing.T) {
 	assert.Equal(t, cashier.User.ID, actual.CashierID)
 }
 
-func TestSaleOfADeletedAccountIsAccepted(t *testing.T) {
+func TestSaleOfADeletedAccountKeepsItsCashier(t *testing.T) {
 	t.Parallel()
 	scenario := apitest.NewSaleScenario(t, nil)
 	cashier := scenario.Organizer.AddMember(scenario.Bazaar.ID, api.RoleCashier)
 	body := cashier.NewRegister(scenario.Bazaar.ID).BuildSale(apitest.BuildItemLine(scenario.Jacket))
 	cashier.SendRequest(http.MethodDelete, "/me", apitest.JSON{"password": apitest.Password}).RequireStatus(http.StatusNoContent)
 
+	actual := apitest.Decode[api.Sale](scenario.Organizer.Post("/sales", body), http.StatusCreated)
+
+	assert.Equal(t, cashier.User.ID, actual.CashierID)
+}
+
+func TestSaleOfAnUnknownCashierIsAttributedToTheUploader(t *testing.T) {
+	t.Parallel()
+	scenario := apitest.NewSaleScenario(t, nil)
+	body := scenario.Register.BuildSale(apitest.BuildItemLine(scenario.Jacket))
+	body.CashierID = uuid.New()
+
+	actual := apitest.Decode[api.Sale](scenario.Organizer.Post("/sales", body), http.StatusCreated)
+
+	assert.Equal(t, scenario.Organizer.User.ID, actual.CashierID)
+}
+
+func TestRepeatedUploadWithAnUnknownCashierReturnsTheSameSaleToEveryUploader(t *testing.T) {
+	t.Parallel()
+	scenario := apitest.NewSaleScenario(t, nil)
+	cashier := scenario.Organizer.AddMember(scenario.Bazaar.ID, api.RoleCashier)
+	body := scenario.Register.BuildSale(apitest.BuildItemLine(scenario.Jacket))
+	body.CashierID = uuid.New()
+	expected := apitest.Decode[api.Sale](scenario.Organizer.Post("/sales", body), http.StatusCreated)
+
+	for _, uploader := range []*apitest.Client{scenario.Organizer, cashier} {
+		actual := apitest.Decode[api.Sale](uploader.Post("/sales", body), http.StatusOK)
+
+		assert.Equal(t, expected, actual)
+	}
+}
+
+func TestSaleIDWithAnotherKnownCashierIsRefused(t *testing.T) {
+	t.Parallel()
+	scenario := apitest.NewSaleScenario(t, nil)
+	body := scenario.Register.BuildSale(apitest.BuildItemLine(scenario.Jacket))
 	scenario.Organizer.Post("/sales", body).RequireStatus(http.StatusCreated)
+	body.CashierID = scenario.Organizer.AddMember(scenario.Bazaar.ID, api.RoleCashier).User.ID
+
+	scenario.Organizer.Post("/sales", body).RequireProblem(http.StatusUnprocessableEntity, api.ErrorCodeSaleIDReused)
 }
 
 func TestSaleCreatedBeforeTheCloseIsAcceptedAfterIt(t *testing.T) {

@@ -39,6 +39,10 @@ INSERT INTO vendors (bazaar_id, number, name, is_placeholder, version)
 VALUES (@bazaar_id, @number, '', true, @version)
 RETURNING id;
 
+-- Includes deleted accounts, unlike GetUser.
+-- name: IsKnownUser :one
+SELECT EXISTS (SELECT FROM users WHERE id = @id);
+
 -- name: HasEverBeenMember :one
 SELECT EXISTS (SELECT FROM memberships WHERE bazaar_id = @bazaar_id AND user_id = @user_id::uuid);
 
