@@ -65,6 +65,18 @@ func TestDeletedCopyIsInTheCatalogChangesOfTheNextBazaar(t *testing.T) {
 	assert.Equal(t, jacketCopy.ID, actual[0].ID)
 }
 
+func TestItemWhoseCopyWasDeletedCanBePickedUpInTheSourceBazaar(t *testing.T) {
+	t.Parallel()
+	scenario := apitest.NewSaleScenario(t, nil)
+	carryOverJacket(scenario, scenario.Bazaar.ID)
+	lateSale := scenario.Register.UploadConflict(api.ConflictReasonBazaarClosed, apitest.BuildItemLine(scenario.Jacket))
+	scenario.Organizer.AcceptLateSales(scenario.Bazaar.ID)
+	scenario.Organizer.VoidSale(*scenario.GetSale(lateSale.ID).ReplacedBySaleID)
+	pickup := api.PickupUpdate{Items: []api.PickupEntry{{ItemID: scenario.Jacket.ID, PickupStatus: new(api.PickupStatusReturned)}}}
+
+	scenario.Organizer.Put(scenario.BuildPath("vendors", scenario.Vendor42.ID, "pickup"), pickup).RequireStatus(http.StatusOK)
+}
+
 func TestItemSoldInTheNextBazaarIsNotCreditedAgain(t *testing.T) {
 	t.Parallel()
 	scenario := apitest.NewSaleScenario(t, nil)

@@ -101,4 +101,5 @@ SELECT id, device_name FROM registers WHERE bazaar_id = @bazaar_id;
 
 -- name: ListCarriedCodes :many
 SELECT items.code FROM vendors JOIN items ON items.vendor_id = vendors.id
-WHERE vendors.bazaar_id = @bazaar_id AND vendors.source_vendor_id = @source_vendor_id AND items.is_carried;
+WHERE vendors.bazaar_id = @bazaar_id AND vendors.source_vendor_id = @source_vendor_id
+  AND items.is_carried AND items.deleted_at IS NULL;
