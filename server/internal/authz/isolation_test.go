@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
+	"tagtill/server/api"
 	"tagtill/server/internal/apitest"
 )
 
@@ -104,4 +105,18 @@ func TestSaleOfAnotherBazaarsItemKeepsTheCashAndLeavesTheItem(t *testing.T) {
 	assert.True(t, actual.Manual)
 	assert.Equal(t, own.vendor.ID, actual.VendorID)
 	assert.Equal(t, foreign.item, foreign.owner.ReloadItem(foreign.item))
+}
+
+func TestNotFoundErrorOfASaleOmitsItsBazaarID(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	scenario := newScenario(server, server.CreateUser("Olga"))
+	saleID := scenario.useNewSale().id.(uuid.UUID)
+	client := scenario.createClient(nonMember)
+
+	for _, response := range []apitest.Response{client.Get("/sales/" + saleID.String()), client.PostVoid(saleID)} {
+		actual := response.RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
+
+		assert.NotContains(t, actual.Detail, scenario.bazaarID.String())
+	}
 }

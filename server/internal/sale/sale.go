@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"tagtill/server/internal/apperror"
 	"tagtill/server/internal/authz"
 	"tagtill/server/internal/database"
 	"tagtill/server/internal/database/dbgen"
@@ -62,7 +63,15 @@ func (s *Service) GetSale(ctx context.Context, actor authz.Actor, saleID uuid.UU
 		sale, err = loadSale(ctx, tx, saleID)
 		return err
 	})
-	return sale, err
+	return sale, mapBazaarNotFound(err, saleID)
+}
+
+// mapBazaarNotFound gives a non-member the error of an unknown saleID, which omits the bazaar's id.
+func mapBazaarNotFound(err error, saleID uuid.UUID) error {
+	if apperror.GetCode(err) == apperror.CodeNotFound {
+		return apperror.NotFound("sale %s does not exist", saleID)
+	}
+	return err
 }
 
 func loadSale(ctx context.Context, tx *database.BazaarTx, saleID uuid.UUID) (Sale, error) {

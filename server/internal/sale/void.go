@@ -44,7 +44,7 @@ func (s *Service) VoidSale(
 		sale, err = loadSale(ctx, tx, saleID)
 		return err
 	})
-	return sale, err
+	return sale, mapBazaarNotFound(err, saleID)
 }
 
 // checkRepeatedVoid returns database.ErrUnchanged if sale was voided with these replacementLines.
