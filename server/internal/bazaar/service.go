@@ -111,12 +111,34 @@ func (s *Service) UpdateBazaar(
 
 // DeleteBazaar deletes a bazaar in setup with all its records.
 func (s *Service) DeleteBazaar(ctx context.Context, actor authz.Actor, bazaarID uuid.UUID) error {
-	return s.db.WithBazaarLock(ctx, actor, bazaarID, authz.EditBazaar, func(tx *database.BazaarTx) error {
-		if tx.Bazaar.Status != dbgen.BazaarStatusSetup {
-			return apperror.Conflict(apperror.CodeBazaarNotInSetup, "a bazaar can be deleted only in setup, status is %s", tx.Bazaar.Status)
+	return s.db.WithTransaction(ctx, func(tx *database.Tx) error {
+		if err := lockSourceBazaars(ctx, tx, bazaarID); err != nil {
+			return err
+		}
+		locked, err := tx.AcquireBazaarLock(ctx, actor, bazaarID, authz.EditBazaar)
+		if err != nil {
+			return err
+		}
+		if locked.Bazaar.Status != dbgen.BazaarStatusSetup {
+			return apperror.Conflict(apperror.CodeBazaarNotInSetup, "a bazaar can be deleted only in setup, status is %s", locked.Bazaar.Status)
 		}
 		return tx.DeleteBazaar(ctx, bazaarID)
 	})
+}
+
+// lockSourceBazaars locks the bazaars whose NextBazaarID is cleared by deleting bazaarID. They are
+// older, so their locks come first. The actor need not be a member of them.
+func lockSourceBazaars(ctx context.Context, tx *database.Tx, bazaarID uuid.UUID) error {
+	sourceIDs, err := tx.ListSourceBazaarIDs(ctx, bazaarID)
+	if err != nil {
+		return err
+	}
+	for _, sourceID := range sourceIDs {
+		if _, err := tx.AcquireBazaarLock(ctx, authz.NewSystemActor(), sourceID, authz.EditBazaar); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 // editBazaar calls edit under the bazaar lock and returns the bazaar as it was committed.

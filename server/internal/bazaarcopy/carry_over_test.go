@@ -139,6 +139,17 @@ func TestDeletingCopyAllowsAnotherCarryOver(t *testing.T) {
 	assert.Len(t, f.ListItems(f.carryOver().ID, "").Data, 2)
 }
 
+func TestDeletingCopyRaisesVersionOfSource(t *testing.T) {
+	f := newFixture(t, nil)
+	target := f.carryOver()
+	previous := apitest.Decode[api.Bazaar](f.Get(apitest.BuildPath(f.source.ID)), http.StatusOK)
+
+	f.Delete(apitest.BuildPath(target.ID)).RequireStatus(http.StatusNoContent)
+
+	actual := apitest.Decode[api.Bazaar](f.Get(apitest.BuildPath(f.source.ID)), http.StatusOK)
+	assert.Greater(t, actual.Version, previous.Version)
+}
+
 func TestPickupOfCarriedItemIsRefusedInSource(t *testing.T) {
 	f := newFixture(t, nil)
 	f.carryOver()

@@ -39,6 +39,9 @@ UPDATE bazaars SET status = 'open', closed_at = NULL WHERE id = @id RETURNING *;
 -- name: CloseBazaar :one
 UPDATE bazaars SET status = 'closed', closed_at = clock_timestamp() WHERE id = @id RETURNING *;
 
+-- name: ListSourceBazaarIDs :many
+SELECT id FROM bazaars WHERE next_bazaar_id = @next_bazaar_id::uuid;
+
 -- name: DeleteBazaar :exec
 DELETE FROM bazaars WHERE id = @id;
 
