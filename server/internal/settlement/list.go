@@ -2,13 +2,14 @@ package settlement
 
 import (
 	"context"
-	"strings"
+	"math"
 
 	"github.com/google/uuid"
 
 	"tagtill/server/internal/authz"
 	"tagtill/server/internal/database"
 	"tagtill/server/internal/database/dbgen"
+	"tagtill/server/internal/input"
 )
 
 // PaymentFilter selects settlements by what is still owed. The empty value selects all.
@@ -65,13 +66,13 @@ func loadSettlementPage(
 ) (page database.Page[Settlement, int], err error) {
 	params := dbgen.ListSettlementsParams{
 		BazaarID:   tx.Bazaar.ID,
-		Search:     strings.TrimSpace(filter.Search),
+		Search:     input.NormalizeLine(filter.Search),
 		OnlyPaid:   filter.Payment == FilterPaid,
 		OnlyUnpaid: filter.Payment == FilterUnpaid,
 		RowLimit:   request.RowLimit(),
 	}
 	if request.After != nil {
-		params.AfterVendorNumber = *request.After
+		params.AfterVendorNumber = min(max(*request.After, 0), math.MaxInt32)
 	}
 	rows, err := tx.ListSettlements(ctx, params)
 	if err != nil {

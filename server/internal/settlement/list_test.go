@@ -1,6 +1,7 @@
 package settlement_test
 
 import (
+	"encoding/base64"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -39,4 +40,21 @@ func TestSettlementsArePagedByVendorNumber(t *testing.T) {
 	assert.Equal(t, []int{9}, listVendorNumbers(firstPage))
 	assert.Equal(t, []int{42}, listVendorNumbers(secondPage))
 	assert.True(t, secondPage.NextCursor.IsNull())
+}
+
+func TestSettlementSearchIgnoresRepeatedSpaces(t *testing.T) {
+	t.Parallel()
+	scenario := apitest.NewSaleScenario(t, nil)
+	scenario.Organizer.GenerateSettlements(scenario.Bazaar.ID)
+
+	assert.Equal(t, []int{42}, listVendorNumbers(scenario.ListSettlements("search=anna++muller")))
+}
+
+func TestSettlementCursorAboveInt32ReturnsAnEmptyPage(t *testing.T) {
+	t.Parallel()
+	scenario := apitest.NewSaleScenario(t, nil)
+	scenario.Organizer.GenerateSettlements(scenario.Bazaar.ID)
+	cursor := base64.RawURLEncoding.EncodeToString([]byte("2147483648"))
+
+	assert.Empty(t, scenario.ListSettlements("cursor="+cursor).Data)
 }
