@@ -21,8 +21,12 @@ type labelsView struct {
 	Layouts []label.Layout
 }
 
+func canPrintLabels(bazaar dbgen.Bazaar) bool {
+	return bazaar.UseLabels && bazaar.ClosedAt == nil
+}
+
 func (h *handler) showLabels(r *request) error {
-	if !r.session.Bazaar.UseLabels {
+	if !canPrintLabels(r.session.Bazaar) {
 		return errPageNotFound
 	}
 	items, err := h.listItems(r)
@@ -63,6 +67,9 @@ func (v labelsView) DescribeLayout(layout label.Layout) string {
 }
 
 func (h *handler) submitLabels(r *request) error {
+	if !canPrintLabels(r.session.Bazaar) {
+		return errPageNotFound
+	}
 	document, err := h.generateLabels(r)
 	if err != nil {
 		return r.refuseForm(err, h.showLabels)

@@ -53,3 +53,19 @@ func TestBazaarWithoutLabelsOffersNone(t *testing.T) {
 	assert.NotContains(t, f.openOverview().readText("main"), "label")
 	assert.Equal(t, http.StatusNotFound, openPage(t, f.link+"/labels").status)
 }
+
+func TestLabelPageIsNotFoundAfterTheClose(t *testing.T) {
+	f := newFixture(t, nil)
+	f.organizer.CloseBazaar(f.organizer.OpenBazaar(f.bazaarID).ID)
+
+	assert.Equal(t, http.StatusNotFound, openPage(t, f.link+"/labels").status)
+}
+
+func TestLabelFormIsRefusedAfterTheClose(t *testing.T) {
+	f := newFixture(t, nil)
+	f.organizer.CreateItem(f.vendor, nil)
+	form := f.openLabels()
+	f.organizer.CloseBazaar(f.organizer.OpenBazaar(f.bazaarID).ID)
+
+	assert.Equal(t, http.StatusNotFound, form.submitForm("Download", nil).status)
+}
