@@ -23,9 +23,9 @@ func (a *App) newServices() httpapi.Services {
 	var services httpapi.Services
 	services.Accounts = account.NewService(a.DB, a.outbox, a.broker, a.config.JWTSecret, a.config.BcryptCost)
 	services.Audit = audit.NewService(a.DB)
-	services.BazaarCopies = bazaarcopy.NewService(a.DB)
+	services.BazaarCopies = bazaarcopy.NewService(a.DB, a.logger)
 	services.Bazaars = bazaar.NewService(a.DB)
-	services.Catalog = catalog.NewService(a.DB)
+	services.Catalog = catalog.NewService(a.DB, a.logger)
 	services.Labels = label.NewService(a.DB)
 	services.Reports = report.NewService(a.DB)
 	services.Sales = sale.NewService(a.DB)

@@ -3,6 +3,7 @@ package bazaarcopy
 
 import (
 	"context"
+	"log/slog"
 	"time"
 
 	"github.com/google/uuid"
@@ -19,12 +20,13 @@ import (
 
 // Service runs the use case that copies a bazaar.
 type Service struct {
-	db *database.DB
+	db     *database.DB
+	logger *slog.Logger
 }
 
 // NewService returns a Service.
-func NewService(db *database.DB) *Service {
-	return &Service{db: db}
+func NewService(db *database.DB, logger *slog.Logger) *Service {
+	return &Service{db: db, logger: logger}
 }
 
 // Request describes the new bazaar. It takes all other settings from the source.
@@ -70,7 +72,7 @@ func (s *Service) CopyBazaar(
 	if err != nil {
 		return database.Access{}, false, err
 	}
-	catalog.RefreshStatistics(ctx, s.db, copiedRowCount)
+	catalog.RefreshStatistics(ctx, s.db, s.logger, copiedRowCount)
 	access, err = s.db.Authorize(ctx, actor, request.ID, authz.ViewBazaar)
 	if request.ID == sourceID || apperror.GetCode(err) == apperror.CodeNotFound {
 		return database.Access{}, false, apperror.Unprocessable(apperror.CodeIDReused, "id %s belongs to another bazaar", request.ID)

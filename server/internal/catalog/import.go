@@ -87,7 +87,7 @@ func (s *Service) runImport(
 		return result.commit(ctx, tx, request, importer)
 	})
 	if err == nil {
-		RefreshStatistics(ctx, s.db, result.ImportedCount)
+		RefreshStatistics(ctx, s.db, s.logger, result.ImportedCount)
 	}
 	return result, err
 }
