@@ -418,7 +418,7 @@ paths:
       tags: [team]
       summary: Change a role
       description: >-
-        409 `last_organizer`.
+        The open invitations whose codes the member issued expire. 409 `last_organizer`.
       requestBody:
         required: true
         content:
@@ -436,7 +436,7 @@ paths:
       tags: [team]
       summary: Remove a member or an invitation
       description: >-
-        409 `last_organizer`.
+        The open invitations whose codes the member issued expire. 409 `last_organizer`.
       responses:
         '204':
           description: No content.
@@ -596,7 +596,7 @@ paths:
       tags: [catalog]
       summary: Record what became of a vendor's unsold items
       description: >-
-        All or nothing. 409 `item_sold`, `item_of_other_vendor`.
+        All or nothing. 409 `item_sold`, `item_of_other_vendor`, `items_carried_over`.
       requestBody:
         required: true
         content:
@@ -917,7 +917,9 @@ paths:
       summary: Record a sale
       description: >-
         A 409 means that the sale is stored as a conflict: its `code` is the `conflictReason` and
-        its `sale` is the stored record. 422 `sale_id_reused`, `bazaar_not_open`.
+        its `sale` is the stored record. `cashierId` must name a current or former member. If it
+        names no user at all, as after a restored backup, the sale is recorded under its first
+        uploader. 422 `sale_id_reused`, `bazaar_not_open`.
       requestBody:
         required: true
         content:
@@ -1225,6 +1227,9 @@ paths:
       tags: [portal]
       summary: Return the vendor's link, creating it if none is active
       description: >-
+        A link follows carried items into later bazaars. The caller must also be an organizer or
+        helper of the link's latest bazaar, and an organizer of each settled bazaar that the link
+        shows; otherwise 403 `forbidden`. Whoever kept a link can open it until it is revoked.
         409 `portal_disabled`.
       responses:
         '200':
@@ -1237,6 +1242,9 @@ paths:
       operationId: revokePortalLink
       tags: [portal]
       summary: Invalidate the vendor's link
+      description: >-
+        Ends the link in all its bazaars. The caller must also be an organizer or helper of the
+        latest one; otherwise 403 `forbidden`.
       responses:
         '204':
           description: No content.
