@@ -33,7 +33,7 @@ func (s *Service) DeleteAccount(ctx context.Context, actor authz.Actor, password
 			return err
 		}
 		for _, bazaarID := range bazaarIDs {
-			if err := releaseBazaar(ctx, tx, actor, bazaarID); err != nil {
+			if err := prepareBazaarForAccountDeletion(ctx, tx, actor, bazaarID); err != nil {
 				return err
 			}
 		}
@@ -44,9 +44,10 @@ func (s *Service) DeleteAccount(ctx context.Context, actor authz.Actor, password
 	})
 }
 
-// releaseBazaar locks a bazaar and checks that it can do without the actor. A bazaar in setup with
-// no other member is deleted, because nobody could reach its vendors' data afterwards.
-func releaseBazaar(ctx context.Context, tx *database.Tx, actor authz.Actor, bazaarID uuid.UUID) error {
+// prepareBazaarForAccountDeletion locks a bazaar and refuses the sole organizer of an open or
+// closed one. A bazaar in setup with no other active member is deleted, because nobody could reach
+// its vendors' data afterwards.
+func prepareBazaarForAccountDeletion(ctx context.Context, tx *database.Tx, actor authz.Actor, bazaarID uuid.UUID) error {
 	locked, err := tx.AcquireBazaarLock(ctx, actor, bazaarID, authz.ViewBazaar)
 	if err != nil {
 		return err

@@ -186,13 +186,13 @@ func countConcurrentLogins(server *apitest.Server, email, password string, statu
 	return int(matchCount.Load())
 }
 
-func TestConcurrentFailedSignInsGetTenAnswers(t *testing.T) {
+func TestSignInLimitHoldsForConcurrentRequests(t *testing.T) {
 	server, user := setUpUser(t)
 
 	assert.Equal(t, 10, countConcurrentLogins(server, user.User.Email, "incorrect", http.StatusUnauthorized))
 }
 
-func TestAllRegistersOfAHallCanSignInAtOnce(t *testing.T) {
+func TestConcurrentSignInsFromOneIPAddressSucceed(t *testing.T) {
 	server, user := setUpUser(t)
 
 	assert.Equal(t, 32, countConcurrentLogins(server, user.User.Email, apitest.Password, http.StatusOK))

@@ -23,12 +23,12 @@ const (
 )
 
 var (
-	everyone   = []caller{anonymous, nonMember, helper, cashier, organizer}
-	users      = []caller{nonMember, helper, cashier, organizer}
-	members    = []caller{helper, cashier, organizer}
-	editors    = []caller{helper, organizer}
-	sellers    = []caller{cashier, organizer}
-	organizers = []caller{organizer}
+	everyone      = []caller{anonymous, nonMember, helper, cashier, organizer}
+	users         = []caller{nonMember, helper, cashier, organizer}
+	members       = []caller{helper, cashier, organizer}
+	editors       = []caller{helper, organizer}
+	registerUsers = []caller{cashier, organizer}
+	organizers    = []caller{organizer}
 )
 
 // operationCase is a valid call of an operation, and the callers for whom it succeeds.
@@ -123,17 +123,17 @@ var operationCases = []operationCase{
 	{"previewLabels", editors, useBody(apitest.JSON{"layoutId": "a4-70x36"})},
 
 	{"listRegisters", organizers, nil},
-	{"sendHeartbeat", sellers, func(*scenario) arguments {
+	{"sendHeartbeat", registerUsers, func(*scenario) arguments {
 		return arguments{id: uuid.New(), body: api.Heartbeat{DeviceName: "Entrance", Sequence: 1}}
 	}},
-	{"uploadSale", sellers, func(s *scenario) arguments {
+	{"uploadSale", registerUsers, func(s *scenario) arguments {
 		s.useOpenBazaar()
 		return arguments{body: s.register.BuildSale(apitest.BuildManualLine(s.vendor.Number, 300))}
 	}},
-	{"getSale", sellers, (*scenario).useNewSale},
+	{"getSale", registerUsers, (*scenario).useNewSale},
 	{"voidSale", organizers, (*scenario).useNewSale},
 	{"listSales", organizers, nil},
-	{"listSales", sellers, func(s *scenario) arguments {
+	{"listSales", registerUsers, func(s *scenario) arguments {
 		s.useNewSale()
 		return arguments{query: "registerId=" + s.register.ID.String()}
 	}},

@@ -11,7 +11,7 @@ import (
 	"tagtill/server/internal/apitest"
 )
 
-func TestStatusTransitions(t *testing.T) {
+func TestTransitionRequiresItsSourceOrTargetStatus(t *testing.T) {
 	server, organizer := setUpOrganizer(t)
 	const refused = "invalid_status_transition"
 	expected := map[string]map[string]string{

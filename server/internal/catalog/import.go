@@ -81,10 +81,10 @@ func (s *Service) runImport(
 	}
 	err = runTransaction(ctx, actor, bazaarID, permission, func(tx *database.BazaarTx) error {
 		if request.IsDryRun {
-			_, err := result.plan(ctx, tx, importer)
+			_, err := result.planImport(ctx, tx, importer)
 			return err
 		}
-		return result.commit(ctx, tx, request, importer)
+		return result.storeImport(ctx, tx, request, importer)
 	})
 	if err == nil {
 		RefreshStatistics(ctx, s.db, s.logger, result.ImportedCount)
@@ -92,7 +92,7 @@ func (s *Service) runImport(
 	return result, err
 }
 
-func (r *ImportResult) plan(ctx context.Context, tx *database.BazaarTx, importer importer) (int, error) {
+func (r *ImportResult) planImport(ctx context.Context, tx *database.BazaarTx, importer importer) (int, error) {
 	plannedCount, err := importer.planRows(ctx, tx, r.Rows)
 	for _, row := range r.Rows {
 		if row.ErrorCode != "" {
@@ -105,7 +105,7 @@ func (r *ImportResult) plan(ctx context.Context, tx *database.BazaarTx, importer
 	return plannedCount, err
 }
 
-func (r *ImportResult) commit(ctx context.Context, tx *database.BazaarTx, request ImportRequest, importer importer) error {
+func (r *ImportResult) storeImport(ctx context.Context, tx *database.BazaarTx, request ImportRequest, importer importer) error {
 	requestHash := request.computeHash()
 	previous, err := tx.GetImport(ctx, dbgen.GetImportParams{BazaarID: tx.Bazaar.ID, ID: request.ID})
 	switch {
@@ -119,7 +119,7 @@ func (r *ImportResult) commit(ctx context.Context, tx *database.BazaarTx, reques
 		return apperror.Unprocessable(apperror.CodeIDReused, "importId %s belongs to another import", request.ID)
 	}
 
-	plannedCount, err := r.plan(ctx, tx, importer)
+	plannedCount, err := r.planImport(ctx, tx, importer)
 	if err != nil {
 		return err
 	}

@@ -81,7 +81,7 @@ func TestDeletedVendorWithSaleInConflictKeepsNumber(t *testing.T) {
 	actual.RequireProblem(http.StatusConflict, api.ErrorCodeVendorNumberDuplicate)
 }
 
-func TestPlaceholderVendorStaysOneUntilNamed(t *testing.T) {
+func TestOnlyANameClearsIsPlaceholder(t *testing.T) {
 	f := newEmptyFixture(t, nil)
 	f.sellLine(apitest.BuildManualLine(9, 300))
 	f.vendor = f.ListVendors(f.bazaar.ID, "").Data[0]

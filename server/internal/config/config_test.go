@@ -32,7 +32,7 @@ func TestMailIsEncryptedByDefault(t *testing.T) {
 	assert.Equal(t, config.TLSModeStartTLS, actual.SMTP.TLS)
 }
 
-func TestPublicURLLosesItsTrailingSlash(t *testing.T) {
+func TestTrailingSlashOfPublicURLIsTrimmed(t *testing.T) {
 	actual, err := loadWithVariables()
 
 	require.NoError(t, err)

@@ -13,8 +13,8 @@ import (
 	"tagtill/server/internal/authz"
 )
 
-// anonymousWritesPerMinute is per IP address and instance. It stops floods, and is far above what
-// a hall full of registers sends.
+// anonymousWritesPerMinute is per IP address and instance. It is far above the sign-ins of 32
+// registers that share one address.
 const anonymousWritesPerMinute = 600
 
 type actorKey struct{}

@@ -48,7 +48,7 @@ func (h *handler) writeBindingError(w http.ResponseWriter, r *http.Request, err 
 	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok {
 		field = embeddedStructPattern.ReplaceAllString(typeError.Field, "")
 	}
-	h.writeError(w, r, apperror.Invalid(field, apperror.FieldInvalid, "%s does not fit its type", field))
+	h.writeError(w, r, apperror.Invalid(field, apperror.FieldInvalid, "%s cannot be decoded as its declared type", field))
 }
 
 func classifyFailure(err error) *apperror.Error {

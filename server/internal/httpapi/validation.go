@@ -108,8 +108,8 @@ func bufferBody(r *http.Request, maxBytes int) ([]byte, error) {
 		return nil, apperror.TooLarge("request body must have at most %d MiB", maxBytes>>20)
 	}
 	if err != nil {
-		// A register retries after a 408, and would set the sale aside after a 400.
-		return nil, apperror.New(http.StatusRequestTimeout, apperror.CodeMalformedRequest, "request body ended early")
+		// A register retries a sale after status 408, but not after 400.
+		return nil, apperror.New(http.StatusRequestTimeout, apperror.CodeMalformedRequest, "request body is truncated")
 	}
 	r.Body = io.NopCloser(bytes.NewReader(body))
 	return body, nil

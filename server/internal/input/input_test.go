@@ -8,7 +8,7 @@ import (
 	"tagtill/server/internal/input"
 )
 
-func TestNormalizeLine(t *testing.T) {
+func TestNormalizeLineReturnsOneTrimmedLineInNFC(t *testing.T) {
 	for value, expected := range map[string]string{
 		"  Anna \t Berg\r\n":   "Anna Berg",
 		"Mu\u0308tze":          "Mütze",

@@ -38,7 +38,7 @@ func buildItems(itemCount int) []labelItem {
 	return items
 }
 
-func render(t *testing.T, layoutID string, items []labelItem, request Request) []byte {
+func renderDocument(t *testing.T, layoutID string, items []labelItem, request Request) []byte {
 	t.Helper()
 	layout, err := findLayout(layoutID)
 	require.NoError(t, err)
@@ -47,7 +47,7 @@ func render(t *testing.T, layoutID string, items []labelItem, request Request) [
 	return document
 }
 
-func compose(t *testing.T, bazaar dbgen.Bazaar, layout Layout, item labelItem) Drawing {
+func composeDrawing(t *testing.T, bazaar dbgen.Bazaar, layout Layout, item labelItem) Drawing {
 	t.Helper()
 	drawing, err := newComposer(bazaar, layout).composeLabel(item)
 	require.NoError(t, err)
@@ -104,7 +104,7 @@ func TestEveryLabelOfSheetDecodesToItsCode(t *testing.T) {
 			expected = append(expected, item.Code)
 		}
 
-		actual := pdftest.DecodeBarcodes(t, render(t, layout.ID, items, Request{ShowCutLines: true}))
+		actual := pdftest.DecodeBarcodes(t, renderDocument(t, layout.ID, items, Request{ShowCutLines: true}))
 
 		assert.ElementsMatch(t, expected, actual)
 	})
@@ -112,7 +112,7 @@ func TestEveryLabelOfSheetDecodesToItsCode(t *testing.T) {
 
 func TestNothingOverlapsTextOrQuietZone(t *testing.T) {
 	runForEachLayout(t, func(t *testing.T, layout Layout) {
-		boxes := listBoxes(compose(t, swissBazaar, layout, widestItem), layout)
+		boxes := listBoxes(composeDrawing(t, swissBazaar, layout, widestItem), layout)
 		for index, box := range boxes {
 			for _, otherBox := range boxes[:index] {
 				assert.False(t, isOverlapping(box, otherBox), "%v overlaps %v", box, otherBox)
@@ -123,7 +123,7 @@ func TestNothingOverlapsTextOrQuietZone(t *testing.T) {
 
 func TestContentStaysOnItsLabel(t *testing.T) {
 	runForEachLayout(t, func(t *testing.T, layout Layout) {
-		for _, box := range listBoxes(compose(t, swissBazaar, layout, widestItem), layout) {
+		for _, box := range listBoxes(composeDrawing(t, swissBazaar, layout, widestItem), layout) {
 			assert.True(t, isInside(box, pdf.Rectangle{X: 2, Y: 2, Width: layout.Width - 4, Height: layout.Height - 4}), box)
 		}
 	})
@@ -133,7 +133,7 @@ func TestContentKeepsFiveMillimetersFromPaperEdge(t *testing.T) {
 	runForEachLayout(t, func(t *testing.T, layout Layout) {
 		printableArea := pdf.Rectangle{X: 5, Y: 5, Width: layout.Paper.Width - 10, Height: layout.Paper.Height - 10}
 		for _, area := range []pdf.Rectangle{layout.locateLabel(0), layout.locateLabel(layout.countPositions() - 1)} {
-			for _, box := range listBoxes(compose(t, swissBazaar, layout, widestItem), layout) {
+			for _, box := range listBoxes(composeDrawing(t, swissBazaar, layout, widestItem), layout) {
 				box.X, box.Y = area.X+box.X, area.Y+box.Y
 				assert.True(t, isInside(box, printableArea), box)
 			}
@@ -143,13 +143,13 @@ func TestContentKeepsFiveMillimetersFromPaperEdge(t *testing.T) {
 
 func TestBarsKeepMinimumHeightBesideLongestTexts(t *testing.T) {
 	runForEachLayout(t, func(t *testing.T, layout Layout) {
-		assert.GreaterOrEqual(t, compose(t, swissBazaar, layout, widestItem).Bars[0].Height, minBarHeight)
+		assert.GreaterOrEqual(t, composeDrawing(t, swissBazaar, layout, widestItem).Bars[0].Height, minBarHeight)
 	})
 }
 
-func TestNumbersAndPriceAreNeverCut(t *testing.T) {
+func TestNumbersAndPriceAreNeverTruncated(t *testing.T) {
 	runForEachLayout(t, func(t *testing.T, layout Layout) {
-		actual := listValues(compose(t, swissBazaar, layout, widestItem))
+		actual := listValues(composeDrawing(t, swissBazaar, layout, widestItem))
 
 		assert.Subset(t, actual, []string{"9999", "/ 999", "CHF 9'999.90", "9999999"})
 	})
@@ -157,7 +157,7 @@ func TestNumbersAndPriceAreNeverCut(t *testing.T) {
 
 func TestLabelHasEveryField(t *testing.T) {
 	runForEachLayout(t, func(t *testing.T, layout Layout) {
-		actual := listValues(compose(t, englishBazaar, layout, typicalItem))
+		actual := listValues(composeDrawing(t, englishBazaar, layout, typicalItem))
 
 		assert.ElementsMatch(t, []string{"42", "/ 17", "€4.50", "Rain jacket, yellow", "Size 104", "Spring Kids Sale", "0042017"}, actual)
 	})
@@ -167,7 +167,7 @@ func TestLongBazaarNameKeepsItsYear(t *testing.T) {
 	bazaar := englishBazaar
 	bazaar.Name = "Spring sale of the Sunshine Nursery parents 2027"
 
-	actual := strings.Join(listValues(compose(t, bazaar, layouts[0], typicalItem)), "\n")
+	actual := strings.Join(listValues(composeDrawing(t, bazaar, layouts[0], typicalItem)), "\n")
 
 	assert.Regexp(t, "Spring sale.*… 2027", actual)
 }
@@ -175,14 +175,14 @@ func TestLongBazaarNameKeepsItsYear(t *testing.T) {
 func TestDescriptionIsPrintedWithItsLetters(t *testing.T) {
 	item := labelItem{Code: "0042017", Description: "Größe 98 Jäckchen Łódź 🧸", PriceCents: 450}
 
-	actual := pdftest.ExtractPages(t, render(t, "a4-48x25", []labelItem{item}, Request{}))
+	actual := pdftest.ExtractPages(t, renderDocument(t, "a4-48x25", []labelItem{item}, Request{}))
 
 	assert.Contains(t, actual[0], "Größe 98 Jäckchen Łódź\n")
 }
 
 func TestLabel25StartsSecondPage(t *testing.T) {
-	assert.Len(t, pdftest.ExtractPages(t, render(t, "a4-70x36", buildItems(24), Request{})), 1)
-	assert.Len(t, pdftest.ExtractPages(t, render(t, "a4-70x36", buildItems(25), Request{})), 2)
+	assert.Len(t, pdftest.ExtractPages(t, renderDocument(t, "a4-70x36", buildItems(24), Request{})), 1)
+	assert.Len(t, pdftest.ExtractPages(t, renderDocument(t, "a4-70x36", buildItems(25), Request{})), 2)
 }
 
 func TestLabel24IsInLastCornerOfSheet(t *testing.T) {
@@ -193,7 +193,7 @@ func TestLabel24IsInLastCornerOfSheet(t *testing.T) {
 }
 
 func TestStartIndexSkipsUsedPositions(t *testing.T) {
-	pages := pdftest.ExtractPages(t, render(t, "a4-70x36", buildItems(3), Request{StartIndex: 22}))
+	pages := pdftest.ExtractPages(t, renderDocument(t, "a4-70x36", buildItems(3), Request{StartIndex: 22}))
 
 	require.Len(t, pages, 2)
 	assert.Equal(t, []int{2, 1}, []int{strings.Count(pages[0], "€"), strings.Count(pages[1], "€")})
@@ -201,9 +201,9 @@ func TestStartIndexSkipsUsedPositions(t *testing.T) {
 
 func TestOffsetMovesContentOnPage(t *testing.T) {
 	items := []labelItem{typicalItem}
-	x, y := pdftest.LocateWord(t, render(t, "a4-70x36", items, Request{}), "0042017")
+	x, y := pdftest.LocateWord(t, renderDocument(t, "a4-70x36", items, Request{}), "0042017")
 
-	actualX, actualY := pdftest.LocateWord(t, render(t, "a4-70x36", items, Request{OffsetX: 1.5, OffsetY: -2}), "0042017")
+	actualX, actualY := pdftest.LocateWord(t, renderDocument(t, "a4-70x36", items, Request{OffsetX: 1.5, OffsetY: -2}), "0042017")
 
 	assert.InDeltaSlice(t, []float64{x + 1.5, y - 2}, []float64{actualX, actualY}, 0.01)
 }

@@ -129,7 +129,7 @@ func (s *Service) selectItems(ctx context.Context, actor authz.Actor, bazaarID u
 	}
 	loadItems := s.loadFilteredItems
 	if len(request.ItemIDs) > 0 {
-		loadItems = s.loadChosenItems
+		loadItems = s.loadItemsByID
 	}
 	items, totalCount, err := loadItems(ctx, access, request)
 	return selection{bazaar: access.Bazaar, layout: layout, items: items, totalCount: totalCount}, err
@@ -155,7 +155,7 @@ func checkOffset(field string, offset float64) error {
 	return nil
 }
 
-func (s *Service) loadChosenItems(ctx context.Context, access database.Access, request Request) ([]labelItem, int, error) {
+func (s *Service) loadItemsByID(ctx context.Context, access database.Access, request Request) ([]labelItem, int, error) {
 	rows, err := catalog.LoadItems(ctx, s.db.Queries, access, request.ItemIDs)
 	items := make([]labelItem, len(rows))
 	for index, row := range rows {

@@ -41,7 +41,7 @@ func NewSender(db *database.DB, settings config.SMTP, logger *slog.Logger) *Send
 // DeliverDueMail sends until no mail is due. A mail that the server refuses is tried again later.
 func (s *Sender) DeliverDueMail(ctx context.Context) error {
 	// One call delivers and one waits, which covers the mail of any further call. A slow SMTP server
-	// thus occupies two workers at most, and cannot hold up settlement jobs.
+	// thus occupies two workers at most, and cannot block settlement jobs.
 	if !s.waiterMutex.TryLock() {
 		return nil
 	}

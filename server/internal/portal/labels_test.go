@@ -37,7 +37,7 @@ func TestLaterLabelsCoverOnlyNewItemsAlsoWhenSubmittedTwice(t *testing.T) {
 	assert.Equal(t, []string{newItem.Code}, pdftest.DecodeBarcodes(t, document))
 }
 
-func TestStartPositionOffTheSheetIsAFieldError(t *testing.T) {
+func TestStartPositionOutOfRangeIsAFieldError(t *testing.T) {
 	f := newFixture(t, nil)
 	f.organizer.CreateItem(f.vendor, nil)
 

@@ -53,7 +53,7 @@ func TestLinkOfADeletedVendorIsNotFound(t *testing.T) {
 	assert.Equal(t, http.StatusNotFound, f.openOverview().status)
 }
 
-func TestWithTheModuleOffEveryLinkLooksUnknown(t *testing.T) {
+func TestDisabledPortalReturnsTheUnknownLinkResponse(t *testing.T) {
 	f := newFixture(t, nil)
 	links := []string{f.link, f.link + "/labels", f.openSignUp().url.String(), f.requestSignUp("anna@example.org")}
 	expected := openPage(t, f.server.URL+"/portal/"+strings.Repeat("0", 32))

@@ -101,7 +101,7 @@ func (v *overviewView) addRows(items []catalog.Item, soldLines []dbgen.ListCount
 		if item.Status != dbgen.ItemStatusWithdrawn {
 			v.OfferedCents += item.PriceCents
 		}
-		row := itemRow{Item: item.Item, StatusName: v.getUnpaidStatusName(item)}
+		row := itemRow{Item: item.Item, StatusName: v.getUncountedStatusName(item)}
 		if paidCents, isCounted := paidCentsByItemID[item.ID]; isCounted {
 			row.PriceCents, row.StatusName = paidCents, string(dbgen.ItemStatusSold)
 		}
@@ -110,8 +110,8 @@ func (v *overviewView) addRows(items []catalog.Item, soldLines []dbgen.ListCount
 	v.Rows = append(v.Rows, manualRows...)
 }
 
-// getUnpaidStatusName names the status of an item that is on no counted sale line.
-func (v *overviewView) getUnpaidStatusName(item catalog.Item) string {
+// getUncountedStatusName names the status of an item that is on no counted sale line.
+func (v *overviewView) getUncountedStatusName(item catalog.Item) string {
 	switch {
 	case item.PickupStatus != nil:
 		return string(*item.PickupStatus)

@@ -24,7 +24,7 @@ func TestOverviewShowsTheDatesAndTheVendorsOwnFees(t *testing.T) {
 	assert.Equal(t, expected, actual)
 }
 
-func TestUsersTextStaysText(t *testing.T) {
+func TestUserInputIsHTMLEscaped(t *testing.T) {
 	const markup = `<b>"Bold"</b> & more`
 	f := newFixture(t, apitest.JSON{"name": markup, "vendorNotes": markup})
 	f.organizer.CreateItem(f.vendor, apitest.JSON{"description": markup})
@@ -45,10 +45,10 @@ func TestPageTakesTheBrowsersLanguageOrElseTheBazaars(t *testing.T) {
 
 func TestOverviewShowsWhatHasSoldAtThePaidPrice(t *testing.T) {
 	f := newFixture(t, apitest.JSON{"preSorted": true, "allowPriceOverride": true})
-	haggledLine := apitest.BuildItemLine(f.organizer.CreateItems(f.vendor, 2)[0])
-	haggledLine.PriceCents = 400
+	discountedLine := apitest.BuildItemLine(f.organizer.CreateItems(f.vendor, 2)[0])
+	discountedLine.PriceCents = 400
 
-	f.sellLines(haggledLine, apitest.BuildManualLine(42, 300), apitest.BuildManualLine(7, 9900))
+	f.sellLines(discountedLine, apitest.BuildManualLine(42, 300), apitest.BuildManualLine(7, 9900))
 
 	actual := f.openOverview()
 	assert.Equal(t, []string{"Sold 2", "Sales before fees €7.00"}, actual.readTexts(".figures .card"))
@@ -86,7 +86,7 @@ func TestFinalSettlementShowsThePayoutAndTheSlip(t *testing.T) {
 	assert.Contains(t, pdftest.ExtractPages(t, actual.followLink("Download slip").body)[0], "€8.50")
 }
 
-func TestVendorReachesNothingOfAnotherVendor(t *testing.T) {
+func TestVendorCannotAccessRecordsOfAnotherVendor(t *testing.T) {
 	f := newFixture(t, nil)
 	f.organizer.CreateItem(f.vendor, nil)
 	otherItem := f.organizer.CreateItem(f.organizer.CreateVendor(f.bazaarID, apitest.JSON{"number": 7}), apitest.JSON{"description": "Secret"})

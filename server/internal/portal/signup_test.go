@@ -91,7 +91,7 @@ func TestSixthSignUpInAnHourIsRefusedForKnownAndUnknownAddresses(t *testing.T) {
 	}
 }
 
-func TestFullBazaarSaysSo(t *testing.T) {
+func TestSignUpPageReportsThatMaxVendorCountIsReached(t *testing.T) {
 	actual := newFixture(t, apitest.JSON{"maxVendorCount": 1}).openSignUp()
 
 	assert.Equal(t, "This bazaar is full", actual.readText(".state h2"))
@@ -135,7 +135,7 @@ func TestConfirmationLinkExpiresAfter48Hours(t *testing.T) {
 	assert.Equal(t, http.StatusNotFound, confirmation.submitForm("Confirm", nil).status)
 }
 
-func TestUsedConfirmationLinkDoesNotBringBackADeletedVendor(t *testing.T) {
+func TestUsedConfirmationLinkDoesNotRecreateADeletedVendor(t *testing.T) {
 	f := newFixture(t, nil)
 	confirmation := openPage(t, f.requestSignUp(newEmail))
 	confirmation.submitForm("Confirm", nil)
@@ -155,7 +155,7 @@ func TestRevokingALinkEndsItsConfirmationLink(t *testing.T) {
 	assert.Equal(t, http.StatusNotFound, confirmation.submitForm("Confirm", nil).status)
 }
 
-func Test200SimultaneousSignUpsFor100PlacesGive100Vendors(t *testing.T) {
+func TestConcurrentSignUpsDoNotExceedMaxVendorCount(t *testing.T) {
 	const signUpCount = 200
 	f := newFixture(t, apitest.JSON{"maxVendorCount": 100})
 	f.organizer.Delete(apitest.BuildPath(f.bazaarID, "vendors", f.vendor.ID)).RequireStatus(http.StatusNoContent)

@@ -52,71 +52,71 @@ func (f fixture) getSummary() api.Summary {
 	return apitest.Decode[api.Summary](f.organizer.Get(apitest.BuildPath(f.bazaarID, "summary")), http.StatusOK)
 }
 
-type weekend struct {
+type twoDayFixture struct {
 	fixture
 	cashier *apitest.Client
 	vendors []api.Vendor
 }
 
-// newWeekend has two sales on March 6 and one on March 7. It also has a voided sale, a withdrawn
+// newTwoDayFixture has two sales on March 6 and one on March 7. It also has a voided sale, a withdrawn
 // item, a deleted item and a deleted vendor, none of which counts.
-func newWeekend(t *testing.T) weekend {
-	w := weekend{fixture: newFixture(t, apitest.JSON{"timeZone": "Europe/Berlin", "locale": "de-DE"})}
-	w.cashier = w.organizer.AddMember(w.bazaarID, api.RoleCashier)
+func newTwoDayFixture(t *testing.T) twoDayFixture {
+	f := twoDayFixture{fixture: newFixture(t, apitest.JSON{"timeZone": "Europe/Berlin", "locale": "de-DE"})}
+	f.cashier = f.organizer.AddMember(f.bazaarID, api.RoleCashier)
 	for _, name := range []string{"Anna", "=1+1", "Carl", "Deleted"} {
-		w.vendors = append(w.vendors, w.organizer.CreateVendor(w.bazaarID, apitest.JSON{"name": name}))
+		f.vendors = append(f.vendors, f.organizer.CreateVendor(f.bazaarID, apitest.JSON{"name": name}))
 	}
-	items := w.organizer.CreateItems(w.vendors[1], 5)
-	w.organizer.Post(apitest.BuildPath(w.bazaarID, "items", items[3].ID, "withdraw"), nil).RequireStatus(http.StatusOK)
-	w.organizer.Delete(apitest.BuildPath(w.bazaarID, "items", items[4].ID)).RequireStatus(http.StatusNoContent)
-	w.organizer.Delete(apitest.BuildPath(w.bazaarID, "vendors", w.vendors[3].ID)).RequireStatus(http.StatusNoContent)
+	items := f.organizer.CreateItems(f.vendors[1], 5)
+	f.organizer.Post(apitest.BuildPath(f.bazaarID, "items", items[3].ID, "withdraw"), nil).RequireStatus(http.StatusOK)
+	f.organizer.Delete(apitest.BuildPath(f.bazaarID, "items", items[4].ID)).RequireStatus(http.StatusNoContent)
+	f.organizer.Delete(apitest.BuildPath(f.bazaarID, "vendors", f.vendors[3].ID)).RequireStatus(http.StatusNoContent)
 
-	w.uploadSale(w.cashier, w.parseTime("2021-03-06T10:05:00+01:00"), apitest.BuildItemLine(items[0]), apitest.BuildManualLine(1, 300))
-	w.uploadSale(w.cashier, w.parseTime("2021-03-06T10:59:59+01:00"), apitest.BuildManualLine(2, 200))
-	w.uploadSale(w.organizer, w.parseTime("2021-03-07T00:00:00+01:00"), apitest.BuildItemLine(items[1]))
-	w.organizer.VoidSale(w.uploadSale(w.cashier, w.parseTime("2021-03-06T12:00:00+01:00"), apitest.BuildItemLine(items[2])).ID)
-	return w
+	f.uploadSale(f.cashier, f.parseTime("2021-03-06T10:05:00+01:00"), apitest.BuildItemLine(items[0]), apitest.BuildManualLine(1, 300))
+	f.uploadSale(f.cashier, f.parseTime("2021-03-06T10:59:59+01:00"), apitest.BuildManualLine(2, 200))
+	f.uploadSale(f.organizer, f.parseTime("2021-03-07T00:00:00+01:00"), apitest.BuildItemLine(items[1]))
+	f.organizer.VoidSale(f.uploadSale(f.cashier, f.parseTime("2021-03-06T12:00:00+01:00"), apitest.BuildItemLine(items[2])).ID)
+	return f
 }
 
-func (w weekend) buildVendorSales(index, soldCount, revenueCents int) api.VendorSales {
-	vendor := w.vendors[index]
+func (f twoDayFixture) buildVendorSales(index, soldCount, revenueCents int) api.VendorSales {
+	vendor := f.vendors[index]
 	return api.VendorSales{VendorID: vendor.ID, VendorNumber: vendor.Number, VendorName: vendor.Name, SoldCount: soldCount, RevenueCents: revenueCents}
 }
 
-func (w weekend) listSaleDates() []api.Date {
-	return []api.Date{{Time: w.parseTime("2021-03-06T00:00:00Z")}, {Time: w.parseTime("2021-03-07T00:00:00Z")}}
+func (f twoDayFixture) listSaleDates() []api.Date {
+	return []api.Date{{Time: f.parseTime("2021-03-06T00:00:00Z")}, {Time: f.parseTime("2021-03-07T00:00:00Z")}}
 }
 
 func TestReportsCountCompletedSales(t *testing.T) {
-	w := newWeekend(t)
+	f := newTwoDayFixture(t)
 
 	expected := api.Reports{
-		SaleDates: w.listSaleDates(), SaleCount: 3, LineCount: 4, RevenueCents: 1400, AverageBasketCents: 467,
+		SaleDates: f.listSaleDates(), SaleCount: 3, LineCount: 4, RevenueCents: 1400, AverageBasketCents: 467,
 		ItemCount: 3, SoldItemCount: 2, SellThroughPct: 66.67,
 		RevenueByHour: []api.HourlyRevenue{
-			{StartsAt: w.parseTime("2021-03-06T10:00:00+01:00"), SaleCount: 2, RevenueCents: 950},
-			{StartsAt: w.parseTime("2021-03-07T00:00:00+01:00"), SaleCount: 1, RevenueCents: 450},
+			{StartsAt: f.parseTime("2021-03-06T10:00:00+01:00"), SaleCount: 2, RevenueCents: 950},
+			{StartsAt: f.parseTime("2021-03-07T00:00:00+01:00"), SaleCount: 1, RevenueCents: 450},
 		},
-		ItemsSoldByVendor: []api.VendorSales{w.buildVendorSales(1, 3, 1100), w.buildVendorSales(0, 1, 300), w.buildVendorSales(2, 0, 0)},
+		ItemsSoldByVendor: []api.VendorSales{f.buildVendorSales(1, 3, 1100), f.buildVendorSales(0, 1, 300), f.buildVendorSales(2, 0, 0)},
 		RevenueByCashier: []api.CashierRevenue{
-			{CashierID: w.cashier.User.ID, DisplayName: "cashier", SaleCount: 2, RevenueCents: 950},
-			{CashierID: w.organizer.User.ID, DisplayName: "Olga", SaleCount: 1, RevenueCents: 450},
+			{CashierID: f.cashier.User.ID, DisplayName: "cashier", SaleCount: 2, RevenueCents: 950},
+			{CashierID: f.organizer.User.ID, DisplayName: "Olga", SaleCount: 1, RevenueCents: 450},
 		},
 	}
-	assert.Equal(t, expected, w.getReports(""))
+	assert.Equal(t, expected, f.getReports(""))
 }
 
 func TestDateSelectsADayInTheBazaarsTimeZone(t *testing.T) {
-	w := newWeekend(t)
+	f := newTwoDayFixture(t)
 
 	expected := api.Reports{
-		SaleDates: w.listSaleDates(), SaleCount: 1, LineCount: 1, RevenueCents: 450, AverageBasketCents: 450,
+		SaleDates: f.listSaleDates(), SaleCount: 1, LineCount: 1, RevenueCents: 450, AverageBasketCents: 450,
 		ItemCount: 3, SoldItemCount: 1, SellThroughPct: 33.33,
-		RevenueByHour:     []api.HourlyRevenue{{StartsAt: w.parseTime("2021-03-07T00:00:00+01:00"), SaleCount: 1, RevenueCents: 450}},
-		ItemsSoldByVendor: []api.VendorSales{w.buildVendorSales(1, 1, 450), w.buildVendorSales(0, 0, 0), w.buildVendorSales(2, 0, 0)},
-		RevenueByCashier:  []api.CashierRevenue{{CashierID: w.organizer.User.ID, DisplayName: "Olga", SaleCount: 1, RevenueCents: 450}},
+		RevenueByHour:     []api.HourlyRevenue{{StartsAt: f.parseTime("2021-03-07T00:00:00+01:00"), SaleCount: 1, RevenueCents: 450}},
+		ItemsSoldByVendor: []api.VendorSales{f.buildVendorSales(1, 1, 450), f.buildVendorSales(0, 0, 0), f.buildVendorSales(2, 0, 0)},
+		RevenueByCashier:  []api.CashierRevenue{{CashierID: f.organizer.User.ID, DisplayName: "Olga", SaleCount: 1, RevenueCents: 450}},
 	}
-	assert.Equal(t, expected, w.getReports("date=2021-03-07"))
+	assert.Equal(t, expected, f.getReports("date=2021-03-07"))
 }
 
 func TestEmptyBazaarHasEmptyReports(t *testing.T) {
@@ -153,7 +153,7 @@ func TestHourThatRepeatsWhenDaylightSavingTimeEndsIsListedTwice(t *testing.T) {
 }
 
 func TestEachReportIsExportedInTheBazaarsLocale(t *testing.T) {
-	w := newWeekend(t)
+	f := newTwoDayFixture(t)
 
 	for name, expected := range map[string]string{
 		"revenue-by-hour":                 "Stunde;Verkäufe;Umsatz\r\n2021-03-06 10:00:00;2;9,50\r\n2021-03-07 00:00:00;1;4,50\r\n",
@@ -163,22 +163,22 @@ func TestEachReportIsExportedInTheBazaarsLocale(t *testing.T) {
 		"revenue-by-cashier":              "Kassiert von;Verkäufe;Umsatz\r\ncashier;2;9,50\r\nOlga;1;4,50\r\n",
 		"average-basket":                  "Verkäufe;Verkaufte Artikel;Umsatz;Durchschnittlicher Einkauf\r\n3;4;14,00;4,67\r\n",
 	} {
-		actual := w.organizer.Get(apitest.BuildPath(w.bazaarID, "exports", name)).RequireStatus(http.StatusOK).Body
+		actual := f.organizer.Get(apitest.BuildPath(f.bazaarID, "exports", name)).RequireStatus(http.StatusOK).Body
 
 		assert.Equal(t, "\ufeff"+expected, string(actual), name)
 	}
 }
 
 func TestSummaryCountsTheBazaarsRecords(t *testing.T) {
-	w := newWeekend(t)
-	w.organizer.CreateItem(w.vendors[0], nil)
-	w.organizer.InviteMember(w.bazaarID, "dora@example.org", api.RoleHelper)
+	f := newTwoDayFixture(t)
+	f.organizer.CreateItem(f.vendors[0], nil)
+	f.organizer.InviteMember(f.bazaarID, "dora@example.org", api.RoleHelper)
 
 	expected := api.Summary{
 		VendorCount: 3, ItemCount: 4, SoldCount: 2, UnlabeledCount: 1, MemberCount: 3,
 		TotalRevenueCents: 1400, TodayRevenueByHour: []api.HourlyRevenue{},
 	}
-	assert.Equal(t, expected, w.getSummary())
+	assert.Equal(t, expected, f.getSummary())
 }
 
 func TestSummaryCountsConflicts(t *testing.T) {

@@ -55,7 +55,7 @@ func TestConflictNamesTheSaleThatOwnsTheItem(t *testing.T) {
 	assert.Equal(t, expected, actual)
 }
 
-func TestRemovingTheDisputedLineKeepsTheOtherVendorsPaid(t *testing.T) {
+func TestRemovingTheDisputedLineCreditsTheOtherLines(t *testing.T) {
 	t.Parallel()
 	scenario := apitest.NewSaleScenario(t, nil)
 	_, conflict := sellJacketTwice(scenario)

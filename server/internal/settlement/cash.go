@@ -30,8 +30,8 @@ var denominationsByCurrency = map[string]denominationSet{
 	"USD": {valuesCents: []int{2000, 1000, 500, 100, 25, 10, 5, 1}, smallestNoteCents: 100},
 }
 
-// computeCashBreakdown splits each payout on its own and sums the counts, since each envelope needs
-// its own notes and coins. Negative payouts are ignored.
+// computeCashBreakdown splits each payout on its own and sums the counts, because each vendor is
+// paid separately. Negative payouts are ignored.
 func computeCashBreakdown(currency string, payoutsCents ...int) CashBreakdown {
 	denominations := denominationsByCurrency[currency]
 	counts := make([]int, len(denominations.valuesCents))

@@ -196,12 +196,12 @@ func (l *slipLayout) drawCash() {
 
 // drawTable repeats the header on each page, and keeps the last row on the page of the total.
 func (l *slipLayout) drawTable(table slipTable) {
-	if !l.hasRoomFor(headingHeight + 4*tableRowHeight) {
+	if !l.hasRemainingHeight(headingHeight + 4*tableRowHeight) {
 		l.startPage()
 	}
 	l.drawTableHeader(table)
 	for _, row := range table.rows {
-		if !l.hasRoomFor(2 * tableRowHeight) {
+		if !l.hasRemainingHeight(2 * tableRowHeight) {
 			l.startPage()
 			l.drawTableHeader(table)
 		}
@@ -227,7 +227,7 @@ func (l *slipLayout) drawTableRow(row tableRow, style pdf.Style) {
 	}
 }
 
-func (l *slipLayout) hasRoomFor(height float64) bool {
+func (l *slipLayout) hasRemainingHeight(height float64) bool {
 	return l.y+height <= l.pageSize.Height-bottomMargin
 }
 

@@ -12,7 +12,7 @@ import (
 )
 
 const (
-	// maxHeaderRowNumber leaves room for a title, instructions and an address above the header.
+	// maxHeaderRowNumber allows rows with a title, instructions and an address above the header.
 	maxHeaderRowNumber = 50
 	maxTitleBytes      = 200
 	maxColumnCount     = 256

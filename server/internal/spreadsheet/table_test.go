@@ -47,7 +47,7 @@ func measureAllocatedBytes(run func()) int {
 	return int(after.TotalAlloc - before.TotalAlloc)
 }
 
-func TestReadTableGivesSameRowsForEverySpelling(t *testing.T) {
+func TestReadTableReturnsSameRowsForEveryFormat(t *testing.T) {
 	cases := map[string]string{
 		"commas":                 "description,size,price\nMütze,,4\nHose,104,3 €",
 		"semicolons and CRLF":    "description;size;price\r\nMütze;;4\r\nHose;104;3 €\r\n",
@@ -133,7 +133,7 @@ func TestReadTableAcceptsMaxRowCount(t *testing.T) {
 	assert.Equal(t, spreadsheet.MaxRowCount, len(actual.Rows))
 }
 
-func TestReadTableRefusesTextPastLimitInLittleMemory(t *testing.T) {
+func TestReadTableRefusesOversizedTextWithBoundedAllocation(t *testing.T) {
 	const header = "description;price\n"
 	cases := map[string]struct {
 		content  string

@@ -132,7 +132,7 @@ func TestReadTableRefusesTruncatedSheet(t *testing.T) {
 	assert.Equal(t, apperror.CodeFileUnreadable, readErrorCode(content))
 }
 
-func TestReadTableRefusesWorkbookThatUnpacksLargeInLittleMemory(t *testing.T) {
+func TestReadTableRefusesOversizedWorkbookWithBoundedAllocation(t *testing.T) {
 	cases := map[string]struct{ partName, content string }{
 		"over 50 MiB":         {"xl/media/image1.png", strings.Repeat("0", spreadsheet.MaxUnpackedBytes)},
 		"cells in one row":    {firstSheetPart, buildSheetXML("<row>" + strings.Repeat("<c><v>1</v></c>", 500_000) + "</row>")},

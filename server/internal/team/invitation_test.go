@@ -102,7 +102,7 @@ func TestRepeatedAcceptanceReturnsTheMembership(t *testing.T) {
 	assert.Equal(t, expected, actual)
 }
 
-func TestMemberDoesNotUseUpACode(t *testing.T) {
+func TestExistingMemberDoesNotConsumeACode(t *testing.T) {
 	server, organizer, bazaarID := setUpBazaar(t)
 	code := *organizer.InviteMember(bazaarID, invitedEmail, api.RoleCashier).InvitationCode
 

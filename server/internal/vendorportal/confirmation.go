@@ -32,11 +32,11 @@ func (s *Service) GetConfirmation(ctx context.Context, token string) (Confirmati
 // ConfirmSignUp creates the vendor, mails their link, and returns that link's token. An address
 // that has a vendor gets that vendor's token, so repeating the call takes no second number.
 func (s *Service) ConfirmSignUp(ctx context.Context, token string) (linkToken string, err error) {
-	unlocked, err := s.GetConfirmation(ctx, token)
+	initialConfirmation, err := s.GetConfirmation(ctx, token)
 	if err != nil {
 		return "", err
 	}
-	err = s.db.WithBazaarLock(ctx, authz.NewSystemActor(), unlocked.Bazaar.ID, authz.EditVendors, func(tx *database.BazaarTx) error {
+	err = s.db.WithBazaarLock(ctx, authz.NewSystemActor(), initialConfirmation.Bazaar.ID, authz.EditVendors, func(tx *database.BazaarTx) error {
 		// Only under the lock is the vendor count exact.
 		confirmation, err := loadConfirmation(ctx, tx.Queries, token)
 		if err != nil {

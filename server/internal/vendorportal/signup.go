@@ -21,7 +21,7 @@ import (
 
 const signUpLifetime = 48 * time.Hour
 
-// signUpLimit admits a whole school that signs up on one Wi-Fi.
+// signUpLimit allows 300 sign-ups an hour, because many vendors can share one IP address.
 var signUpLimit = ratelimit.Limit{Name: "sign-ups per IP address", MaxCount: 300, Window: time.Hour}
 
 // Admission says whether a bazaar takes new vendors.
@@ -51,8 +51,8 @@ func (s *Service) GetSignUpLink(ctx context.Context, actor authz.Actor, bazaarID
 	return s.buildURL(SignUpPath, access.Bazaar.SignUpToken.String()), nil
 }
 
-// GetAdmission resolves the token of a sign-up link. Like a vendor's link, it leads on to the
-// bazaar that the items were carried over to, so a shop's poster stays valid.
+// GetAdmission resolves the token of a sign-up link. It follows NextBazaarID, so a published link
+// stays valid after a carry-over.
 func (s *Service) GetAdmission(ctx context.Context, token string) (Admission, error) {
 	signUpToken, err := uuid.Parse(token)
 	if err != nil {
@@ -131,7 +131,7 @@ func (s *Service) composeSignUpMail(ctx context.Context, admission Admission, em
 	for index, vendor := range vendors {
 		messages[index] = composer.composeLinkMail(vendor)
 	}
-	// A family may hold several numbers. The cap keeps one request from flooding a mailbox.
+	// Several vendors can share one address. One request sends at most RecipientLimit.MaxCount messages.
 	return messages[:min(len(messages), mail.RecipientLimit.MaxCount)], err
 }
 
