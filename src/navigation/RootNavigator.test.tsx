@@ -53,13 +53,22 @@ describe('More sheet', () => {
 });
 
 describe('Screen guard', () => {
-  it('replaces an open screen when its role is taken away, and leads to the dashboard', async () => {
+  async function revokeRoleOfOpenScreen() {
     const bazaar = getServer().seedBazaar();
     await renderApp(getServer(), { bazaar });
     await openDestination('Edit bazaar');
-
     getServer().setRole(bazaar.id, 'helper');
-    await screen.findByText('Not available for your role');
+  }
+
+  it('replaces an open screen when the role is revoked', async () => {
+    await revokeRoleOfOpenScreen();
+
+    expect(await screen.findByText('Not available for your role')).toBeVisible();
+  });
+
+  it('opens the dashboard from a denied screen', async () => {
+    await revokeRoleOfOpenScreen();
+
     await pressButton('Go to overview');
 
     expect(await screen.findByRole('heading', { name: 'Overview' })).toBeVisible();

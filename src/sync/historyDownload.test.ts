@@ -17,13 +17,18 @@ async function startWithConflict() {
   return { register, bike, firstSale, saleId };
 }
 
-it('marks and announces a sale whose item another register sold first', async () => {
+it('marks a sale as a conflict when another register sold its item first', async () => {
   const { register, saleId } = await startWithConflict();
 
   expect(await register.findSale(saleId)).toMatchObject({
     syncState: 'conflict',
     conflictReason: 'item_already_sold',
   });
+});
+
+it('adds a notice for a conflict', async () => {
+  const { register } = await startWithConflict();
+
   expect(register.state.syncStatus.notices).toContain('saleInConflict');
 });
 

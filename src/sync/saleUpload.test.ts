@@ -133,7 +133,8 @@ describe('a refused sale', () => {
     return saleId;
   }
 
-  it('stays stored and visible while the sales around it sync', async () => {
+  /** The server rejects the second of four sales. */
+  async function uploadWithRejection() {
     const register = await startRegister();
     const { server, services } = register;
     services.network.setOffline(true);
@@ -151,9 +152,19 @@ describe('a refused sale', () => {
     const saleD = await register.sellItems();
     release.resolve();
     await register.waitUntil(() => register.state.queue.length === 1);
+    return { register, rejectedSaleId: saleB, acceptedSaleIds: [saleA, saleC, saleD] };
+  }
 
-    expect(register.serverSaleIds.slice(1)).toEqual([saleA, saleC, saleD]);
-    expect(await register.findSale(saleB)).toMatchObject({
+  it('does not block the sales after it', async () => {
+    const { register, acceptedSaleIds } = await uploadWithRejection();
+
+    expect(register.serverSaleIds.slice(1)).toEqual(acceptedSaleIds);
+  });
+
+  it('stays in the queue with its rejection code', async () => {
+    const { register, rejectedSaleId } = await uploadWithRejection();
+
+    expect(await register.findSale(rejectedSaleId)).toMatchObject({
       syncState: 'pending',
       rejectionCode: 'sale_id_reused',
     });

@@ -42,22 +42,32 @@ it('rejects a wrong password with no notice of an expired session', async () => 
 });
 
 describe('a 401', () => {
-  it('keeps a cart of 120 lines and two pending sales through a restart, and syncs each once', async () => {
+  it('keeps a cart of 120 lines through a restart', async () => {
     const register = await startRegister();
     register.services.network.setOffline(true);
-    const expectedSaleIds = [await register.sellItems('0042017'), await register.sellItems()];
     for (let lineIndex = 0; lineIndex < 120; lineIndex += 1) {
       await register.cart.addManualLine({ vendorNumber: 42, priceCents: 10 + lineIndex * 10 });
     }
-    const expectedLines = register.cartLines;
+    const expected = register.cartLines;
+
+    await expireSession(register);
+    await register.restartApp();
+    await register.signIn();
+
+    expect(register.cartLines).toEqual(expected);
+  });
+
+  it('uploads each pending sale once after the next sign-in', async () => {
+    const register = await startRegister();
+    register.services.network.setOffline(true);
+    const expected = [await register.sellItems('0042017'), await register.sellItems()];
 
     await expireSession(register);
     await register.restartApp();
     await register.signIn();
     await register.waitUntilSynced();
 
-    expect(register.cartLines).toEqual(expectedLines);
-    expect(register.serverSaleIds).toEqual(expectedSaleIds);
+    expect(register.serverSaleIds).toEqual(expected);
   });
 
   it('adds one notice, although several requests receive it', async () => {
@@ -98,12 +108,19 @@ describe('signing out', () => {
     expect(register.serverRegister.isSyncComplete).toBe(true);
   });
 
-  it('revokes and deletes the token', async () => {
+  it('revokes the session on the server', async () => {
     const register = await startRegister();
 
     await register.device.session.signOut();
 
     expect(register.server.records.usersByToken.size).toBe(0);
+  });
+
+  it('deletes the stored token', async () => {
+    const register = await startRegister();
+
+    await register.device.session.signOut();
+
     expect(await register.services.tokenStore.readToken()).toBeNull();
   });
 

@@ -6,23 +6,37 @@ import { BackHandler, Text } from 'react-native';
 import { ThemeProvider } from '../../theme';
 import { Sheet } from './Sheet';
 
+async function renderSheet() {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const onClose = jest.fn();
+  render(
+    <ThemeProvider preference="light">
+      <Sheet isOpen title="More" onClose={onClose}>
+        <Text>Content</Text>
+      </Sheet>
+    </ThemeProvider>,
+  );
+  await screen.findByText('Content');
+  const [[, handleBackPress]] = addListener.mock.calls;
+  return { onClose, handleBackPress };
+}
+
 describe('Sheet', () => {
-  it("closes on Android's back button, and keeps the event from the navigator", async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
-    const onClose = jest.fn();
-    render(
-      <ThemeProvider preference="light">
-        <Sheet isOpen title="More" onClose={onClose}>
-          <Text>Content</Text>
-        </Sheet>
-      </ThemeProvider>,
-    );
-    await screen.findByText('Content');
-    const [[, handleBackPress]] = addListener.mock.calls;
+  beforeEach(() => {
+    jest.clearAllMocks();
+  });
 
-    const isHandled = handleBackPress();
+  it("closes on Android's back button", async () => {
+    const { onClose, handleBackPress } = await renderSheet();
 
-    expect(isHandled).toBe(true);
+    handleBackPress();
+
     expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('stops the propagation of the back event', async () => {
+    const { handleBackPress } = await renderSheet();
+
+    expect(handleBackPress()).toBe(true);
   });
 });

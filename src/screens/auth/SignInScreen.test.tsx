@@ -33,6 +33,15 @@ describe('Sign-in', () => {
     await submitCredentials(user.email, 'wrong password');
 
     expect(await screen.findByText('Wrong e-mail address or password.')).toBeVisible();
+  });
+
+  it('keeps the e-mail address after a failed sign-in', async () => {
+    const { user } = getServer().seedUser();
+    await renderApp(getServer(), { isSignedIn: false });
+
+    await submitCredentials(user.email, 'wrong password');
+
+    await screen.findByText('Wrong e-mail address or password.');
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(user.email);
   });
 

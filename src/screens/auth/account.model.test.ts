@@ -13,9 +13,13 @@ describe('newPasswordSchema', () => {
 });
 
 describe('signInSchema', () => {
-  it('trims the address and keeps the spaces of the password', () => {
-    const actual = signInSchema.validateSync({ email: ' ada@example.org ', password: ' secret ' });
+  const credentials = { email: ' ada@example.org ', password: ' secret ' };
 
-    expect(actual).toEqual({ email: 'ada@example.org', password: ' secret ' });
+  it('trims email', () => {
+    expect(signInSchema.validateSync(credentials).email).toBe('ada@example.org');
+  });
+
+  it('does not trim password', () => {
+    expect(signInSchema.validateSync(credentials).password).toBe(' secret ');
   });
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   fillField,
@@ -18,17 +18,27 @@ async function openForm(status: BazaarStatus) {
 }
 
 describe('Edit bazaar', () => {
-  it('sends only the changed setting, and returns to the dashboard', async () => {
+  it('sends only the changed setting', async () => {
     await openForm('open');
 
     await fillField('Label fee', '0,20');
     await pressButton('Save');
-    await screen.findByRole('heading', { name: 'Overview' });
 
-    const actual = getServer()
-      .getRequests('PATCH /bazaars/:bazaarId')
-      .map(({ body }) => body);
-    expect(actual).toEqual([{ labelFeeCents: 20 }]);
+    await waitFor(() => {
+      const actual = getServer()
+        .getRequests('PATCH /bazaars/:bazaarId')
+        .map(({ body }) => body);
+      expect(actual).toEqual([{ labelFeeCents: 20 }]);
+    });
+  });
+
+  it('navigates to the dashboard after a save', async () => {
+    await openForm('open');
+
+    await fillField('Label fee', '0,20');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('heading', { name: 'Overview' })).toBeVisible();
   });
 
   it('deletes a bazaar in setup after a confirmation', async () => {

@@ -36,16 +36,27 @@ describe('Join with a code', () => {
     await expectJoined();
   });
 
-  it('joins with a scanned QR code, and ignores other codes', async () => {
+  async function openViewfinder() {
     await renderApp(getServer());
     await pressButton('Join with a code');
     await pressButton('Scan QR code');
-    const viewfinder = await screen.findByTestId('viewfinder');
+    return screen.findByTestId('viewfinder');
+  }
 
-    fireEvent(viewfinder, 'codeScanned', 'https://example.org/menu');
+  it('joins with a scanned QR code', async () => {
+    const viewfinder = await openViewfinder();
+
     fireEvent(viewfinder, 'codeScanned', LINK);
 
     await expectJoined();
+  });
+
+  it('keeps scanning after a QR code that is not an invitation', async () => {
+    const viewfinder = await openViewfinder();
+
+    fireEvent(viewfinder, 'codeScanned', 'https://example.org/menu');
+
+    expect(screen.getByTestId('viewfinder')).toBeOnTheScreen();
   });
 
   it('keeps the code of a link through the sign-in', async () => {

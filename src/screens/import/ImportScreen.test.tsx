@@ -8,6 +8,12 @@ const getServer = setUpMemoryServer();
 const IMPORT_ROUTE = 'POST /bazaars/:bazaarId/items/import';
 const PASTED_TEXT = 'Beschreibung\tPreis\nMütze\t4,50';
 const validRow = { rowNumber: 2, vendorNumber: 42, description: 'Mütze', priceCents: 450 };
+const invalidRow = {
+  rowNumber: 3,
+  description: 'Schal',
+  errorCode: 'price_invalid_step',
+  errorValue: '4,55',
+};
 
 async function renderImport(resultFields?) {
   const result = {
@@ -42,18 +48,20 @@ describe('Import', () => {
   });
 
   it('shows the error of an invalid row', async () => {
-    const invalidRow = {
-      rowNumber: 3,
-      description: 'Schal',
-      errorCode: 'price_invalid_step',
-      errorValue: '4,55',
-    };
     await renderImport({ rows: [validRow, invalidRow], errorCount: 1 });
 
     await previewPastedText();
 
     expect(await screen.findByText('Row 3 · Schal')).toBeVisible();
     expect(screen.getByText('The price “4,55” is not in steps of €0.10.')).toBeVisible();
+  });
+
+  it('hides the import button while errorCount is above 0', async () => {
+    await renderImport({ rows: [validRow, invalidRow], errorCount: 1 });
+
+    await previewPastedText();
+
+    await screen.findByText('Row 3 · Schal');
     expect(screen.queryByRole('button', { name: /^Import/ })).toBeNull();
   });
 

@@ -105,18 +105,29 @@ describe('Payment', () => {
     expect(await screen.findByLabelText('0 items, total €0.00')).toBeOnTheScreen();
   });
 
-  it('keeps the cart when the storage write fails, and records one sale on a retry', async () => {
-    const { services } = await renderPayment();
-    await pressKeys('5');
-    services.keyValueStorage.setWriteFault('fail');
+  describe('after a failed storage write', () => {
+    async function completeSaleWithWriteFault() {
+      const { services } = await renderPayment();
+      await pressKeys('5');
+      services.keyValueStorage.setWriteFault('fail');
+      await pressButton('Complete sale');
+      await screen.findByText('The sale was not saved');
+      services.keyValueStorage.setWriteFault(null);
+    }
 
-    await pressButton('Complete sale');
-    await screen.findByText('The sale was not saved');
-    expect(screen.getByLabelText('Total €4.50')).toBeOnTheScreen();
-    services.keyValueStorage.setWriteFault(null);
-    await pressButton('Complete sale');
+    it('keeps the cart', async () => {
+      await completeSaleWithWriteFault();
 
-    await screen.findByText('Synced');
-    expect(getServer().records.sales).toMatchObject([{ totalCents: 450, changeCents: 50 }]);
+      expect(screen.getByLabelText('Total €4.50')).toBeOnTheScreen();
+    });
+
+    it('records one sale on a retry', async () => {
+      await completeSaleWithWriteFault();
+
+      await pressButton('Complete sale');
+
+      await screen.findByText('Synced');
+      expect(getServer().records.sales).toMatchObject([{ totalCents: 450, changeCents: 50 }]);
+    });
   });
 });

@@ -18,6 +18,18 @@ import {
 
 const getServer = setUpMemoryServer();
 
+async function expireSessionAndRestart(services) {
+  getServer().records.usersByToken.clear();
+  await setOffline(services, false);
+  await screen.findByLabelText('E-mail');
+  await restartApp(services);
+  await fillField('E-mail', getServer().seedUser().user.email);
+  await fillField('Password', DEFAULT_PASSWORD);
+  await pressButton('Sign in');
+  await pressButton(/Spring Kids Sale/);
+  await openDestination('Register');
+}
+
 describe('the sale queue on screen', () => {
   it('sells after a cold start without a network', async () => {
     const { bazaar, jacket } = seedCatalog(getServer());
@@ -31,42 +43,54 @@ describe('the sale queue on screen', () => {
     expect(await screen.findByText('1 unsynced')).toBeOnTheScreen();
   });
 
-  it('keeps a cart of 120 lines and two pending sales through a 401 and a restart', async () => {
-    const { bazaar, jacket, boots } = seedCatalog(getServer());
+  it('keeps a cart of 120 lines through a 401 and a restart', async () => {
+    const { bazaar } = seedCatalog(getServer());
     const items = Array.from({ length: 120 }, () => getServer().seedItem(bazaar.id));
+    const services = await renderRegister(getServer(), bazaar);
+    await setOffline(services, true);
+    items.forEach(({ code }) => scanText(code));
+    await screen.findByText('120 items');
+
+    await expireSessionAndRestart(services);
+
+    expect(await screen.findByText('120 items')).toBeOnTheScreen();
+  });
+
+  it('uploads pending sales after a 401 and a restart', async () => {
+    const { bazaar, jacket, boots } = seedCatalog(getServer());
     const services = await renderRegister(getServer(), bazaar);
     await setOffline(services, true);
     await sellItem(jacket);
     await sellItem(boots);
-    items.forEach(({ code }) => scanText(code));
-    await screen.findByText('120 items');
 
-    getServer().records.usersByToken.clear();
-    await setOffline(services, false);
-    await screen.findByLabelText('E-mail');
-    await restartApp(services);
-    await fillField('E-mail', getServer().seedUser().user.email);
-    await fillField('Password', DEFAULT_PASSWORD);
-    await pressButton('Sign in');
-    await pressButton(/Spring Kids Sale/);
-    await openDestination('Register');
+    await expireSessionAndRestart(services);
 
-    expect(await screen.findByText('120 items')).toBeOnTheScreen();
     const expected = [{ totalCents: 450 }, { totalCents: 300 }];
     await waitFor(() => expect(getServer().records.sales).toMatchObject(expected));
   });
 
-  it('leads from the banner to a refused sale, which syncs on another attempt', async () => {
-    const { bazaar, jacket } = seedCatalog(getServer());
-    await renderRegister(getServer(), bazaar);
-    getServer().refuseCalls('POST /sales', 422, 'validation_failed');
-    await sellItem(jacket);
-    await pressButton(/The server refused 1 sale/);
-    getServer().clearFaults();
+  describe('a rejected sale', () => {
+    beforeEach(async () => {
+      const { bazaar, jacket } = seedCatalog(getServer());
+      await renderRegister(getServer(), bazaar);
+      getServer().refuseCalls('POST /sales', 422, 'validation_failed');
+      await sellItem(jacket);
+    });
 
-    await pressButton('Try again');
+    it('is listed after a press on its banner', async () => {
+      await pressButton(/The server refused 1 sale/);
 
-    expect(await screen.findByText('Synced')).toBeOnTheScreen();
+      expect(await screen.findByText('Refused')).toBeOnTheScreen();
+    });
+
+    it('syncs on a retry', async () => {
+      await pressButton(/The server refused 1 sale/);
+      getServer().clearFaults();
+
+      await pressButton('Try again');
+
+      expect(await screen.findByText('Synced')).toBeOnTheScreen();
+    });
   });
 
   it('says why uploads are paused', async () => {

@@ -179,13 +179,21 @@ describe('camera scanning', () => {
 });
 
 describe('entry without a scan', () => {
-  it('adds a code from the keypad after showing its description and price', async () => {
+  it('shows the description and price of a typed code', async () => {
     await renderRegister(getServer());
     await pressButton('Type code');
 
     await pressKeys('42/17');
-    await screen.findByText('Rain jacket');
+
+    expect(await screen.findByText('Rain jacket')).toBeOnTheScreen();
     expect(screen.getByText('€4.50')).toBeOnTheScreen();
+  });
+
+  it('adds a typed code', async () => {
+    await renderRegister(getServer());
+    await pressButton('Type code');
+
+    await pressKeys('42/17');
     await pressButton('Add to cart');
 
     expect(await screen.findByLabelText('1 item, total €4.50')).toBeOnTheScreen();

@@ -13,7 +13,7 @@ import { openDestination, pressButton, setUpMemoryServer } from '../../../dev/te
 const getServer = setUpMemoryServer();
 
 describe('Sales history for a cashier', () => {
-  it('opens a sale offline, with its receipt and without a void', async () => {
+  it('opens a sale offline, with its receipt', async () => {
     const { bazaar, jacket } = seedCatalog(getServer());
     await setOffline(await renderRegister(getServer(), bazaar), true);
     await sellItem(jacket);
@@ -23,7 +23,19 @@ describe('Sales history for a cashier', () => {
 
     expect(await screen.findByText('Rain jacket')).toBeOnTheScreen();
     expect(screen.getByText('Share receipt')).toBeOnTheScreen();
+  });
+
+  it('offers no void for a synced sale', async () => {
+    const { bazaar, jacket } = seedCatalog(getServer());
+    await renderRegister(getServer(), bazaar);
+    await sellItem(jacket);
+
+    await openDestination('Sales');
+    await pressButton(/Synced/);
+
+    await screen.findByText('Rain jacket');
     expect(screen.queryByText('Void sale')).toBeNull();
+    expect(screen.queryByText('Tap an item to take it back or correct it.')).toBeNull();
   });
 });
 

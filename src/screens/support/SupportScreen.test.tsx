@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   fillField,
@@ -28,13 +28,17 @@ async function sendMessage() {
 }
 
 describe('Support', () => {
-  it('sends the message with the app version, and lists it', async () => {
+  it('sends appVersion with the message', async () => {
+    await sendMessage();
+
+    const expected = [{ subject: SUBJECT, body: BODY, appVersion: '1.0.0' }];
+    await waitFor(() => expect(getServer().records.supportMessages).toMatchObject(expected));
+  });
+
+  it('lists a sent message', async () => {
     await sendMessage();
 
     expect(await screen.findByText(SUBJECT)).toBeVisible();
-    expect(getServer().records.supportMessages).toMatchObject([
-      { subject: SUBJECT, body: BODY, appVersion: '1.0.0' },
-    ]);
   });
 
   it('keeps the draft through a failure and a restart', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   fillField,
@@ -26,14 +26,17 @@ describe('Team', () => {
     await openDestination('Team');
   });
 
-  it('invites an address with a role, and shows its QR code', async () => {
+  it('sends invitedEmail and role', async () => {
+    await inviteHelper();
+
+    const expected = { invitedEmail: 'mia@example.org', role: 'helper' };
+    await waitFor(() => expect(getServer().records.memberships.at(-1)).toMatchObject(expected));
+  });
+
+  it('shows the QR code of a new invitation', async () => {
     await inviteHelper();
 
     expect(await screen.findByLabelText('QR code of the invitation')).toBeVisible();
-    expect(getServer().records.memberships.at(-1)).toMatchObject({
-      invitedEmail: 'mia@example.org',
-      role: 'helper',
-    });
   });
 
   it('shows the membership_duplicate error', async () => {

@@ -29,13 +29,16 @@ it('tags an error with its source', () => {
   expect(Sentry.captureException).toHaveBeenCalledWith(error, { tags: { source: 'saleUpload' } });
 });
 
-it('sets the user id, and clears it on signing out', () => {
-  const reporter = createErrorReporter(DSN);
+it('sets the user id', () => {
+  createErrorReporter(DSN).setUserId('user-1');
 
-  reporter.setUserId('user-1');
-  reporter.setUserId(null);
+  expect(Sentry.setUser).toHaveBeenCalledWith({ id: 'user-1' });
+});
 
-  expect(Sentry.setUser.mock.calls).toEqual([[{ id: 'user-1' }], [null]]);
+it('clears the user for a null id', () => {
+  createErrorReporter(DSN).setUserId(null);
+
+  expect(Sentry.setUser).toHaveBeenCalledWith(null);
 });
 
 it('sends the user id and no other personal data', () => {
