@@ -50,8 +50,6 @@ const (
 	CodeLabelsDisabled          Code = "labels_disabled"
 	CodeLabelSelectionEmpty     Code = "label_selection_empty"
 	CodeTooManyLabels           Code = "too_many_labels"
-	CodeItemUnavailable         Code = "item_unavailable"
-	CodeItemAlreadySold         Code = "item_already_sold"
 	CodeSaleIDReused            Code = "sale_id_reused"
 	CodeSaleAlreadyVoided       Code = "sale_already_voided"
 	CodeSaleSettled             Code = "sale_settled"

@@ -84,7 +84,7 @@ type fee struct{ field, value string }
 
 func listFees(bazaar dbgen.Bazaar) []fee {
 	return []fee{
-		{"commissionPct", strconv.FormatFloat(money.ConvertBasisPointsToPct(bazaar.CommissionBasisPoints), 'f', -1, 64)},
+		{"commissionPct", money.FormatPct(bazaar.CommissionBasisPoints)},
 		{"labelFeeCents", strconv.Itoa(bazaar.LabelFeeCents)},
 		{"participationFeeCents", strconv.Itoa(bazaar.ParticipationFeeCents)},
 		{"payoutRoundingCents", strconv.Itoa(bazaar.PayoutRoundingCents)},

@@ -44,8 +44,8 @@ func (s *Service) ReopenBazaar(ctx context.Context, actor authz.Actor, bazaarID 
 		if err := checkTransition(tx.Bazaar, dbgen.BazaarStatusClosed, dbgen.BazaarStatusOpen); err != nil {
 			return err
 		}
-		if tx.Bazaar.NextBazaarID != nil {
-			return apperror.Conflict(apperror.CodeItemsCarriedOver, "the unsold items were carried over to bazaar %s", tx.Bazaar.NextBazaarID)
+		if err := CheckNotCarriedOver(tx.Bazaar); err != nil {
+			return err
 		}
 		if tx.Bazaar, err = tx.OpenBazaar(ctx, bazaarID); err != nil {
 			return err
@@ -55,6 +55,14 @@ func (s *Service) ReopenBazaar(ctx context.Context, actor authz.Actor, bazaarID 
 		}
 		return audit.RecordEvent(ctx, tx, audit.BazaarReopened, audit.Details{})
 	})
+}
+
+// CheckNotCarriedOver refuses a bazaar whose unsold items were carried over.
+func CheckNotCarriedOver(bazaar dbgen.Bazaar) error {
+	if bazaar.NextBazaarID != nil {
+		return apperror.Conflict(apperror.CodeItemsCarriedOver, "the unsold items were carried over to bazaar %s", bazaar.NextBazaarID)
+	}
+	return nil
 }
 
 func checkTransition(bazaar dbgen.Bazaar, source, target dbgen.BazaarStatus) error {

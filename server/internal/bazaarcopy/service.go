@@ -117,8 +117,8 @@ func carryItems(ctx context.Context, source *database.BazaarTx, targetID uuid.UU
 	if status := source.Bazaar.Status; status != dbgen.BazaarStatusClosed && status != dbgen.BazaarStatusSettled {
 		return 0, apperror.Conflict(apperror.CodeBazaarNotClosed, "includeUnsoldItems requires a closed bazaar, status is %s", status)
 	}
-	if nextID := source.Bazaar.NextBazaarID; nextID != nil {
-		return 0, apperror.Conflict(apperror.CodeItemsCarriedOver, "the unsold items were carried over to bazaar %s", nextID)
+	if err := bazaar.CheckNotCarriedOver(source.Bazaar); err != nil {
+		return 0, err
 	}
 	if err := settlement.RequireCompleteSales(ctx, source, ignoredRegisterIDs); err != nil {
 		return 0, err

@@ -44,7 +44,7 @@ func FuzzValidImportRowCanBeStored(f *testing.F) {
 			require.True(t, utf8.ValidString(text) && !strings.Contains(text, "\x00"), "PostgreSQL refuses %q", text)
 			require.NotEmpty(t, row.Item.Description+row.Vendor.Name)
 			require.LessOrEqual(t, row.VendorNumber, maxVendorNumber)
-			require.LessOrEqual(t, row.ItemNo, maxItemNo)
+			require.LessOrEqual(t, row.ItemNo, MaxItemNo)
 		}
 	})
 }

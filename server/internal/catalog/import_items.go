@@ -53,7 +53,7 @@ func (r *ImportRow) parseItemNumbers() {
 	r.VendorNumber = r.parseNumber("vendorNumber", maxVendorNumber, ImportVendorNumberInvalid)
 	switch vendorNumber, itemNo, isCode := ParseCode(r.source.GetCell("itemNo")); {
 	case !isCode:
-		r.ItemNo = r.parseNumber("itemNo", maxItemNo, ImportItemNumberInvalid)
+		r.ItemNo = r.parseNumber("itemNo", MaxItemNo, ImportItemNumberInvalid)
 	case vendorNumber == 0 || itemNo == 0:
 		r.setError(ImportItemNumberInvalid, "itemNo")
 	case r.VendorNumber != 0 && r.VendorNumber != vendorNumber:

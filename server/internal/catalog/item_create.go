@@ -13,9 +13,6 @@ import (
 	"tagtill/server/internal/database/dbgen"
 )
 
-// maxBatchSize is the number of items that one call can create.
-const maxBatchSize = 999
-
 // NewItem is an item to create.
 type NewItem struct {
 	ID       uuid.UUID
@@ -48,10 +45,6 @@ func (s *Service) CreateItem(
 func (s *Service) CreateItems(
 	ctx context.Context, actor authz.Actor, bazaarID uuid.UUID, newItems []NewItem,
 ) (items []Item, isCreated bool, err error) {
-	if len(newItems) > maxBatchSize {
-		return nil, false, apperror.Invalid("items", apperror.FieldTooLong,
-			"items must have at most %d elements, received %d", maxBatchSize, len(newItems))
-	}
 	items, isCreated, err = s.createItems(ctx, actor, bazaarID, newItems)
 	itemError, isItemError := errors.AsType[*batchError](err)
 	if appError, isAppError := errors.AsType[*apperror.Error](err); isItemError && isAppError {
@@ -138,4 +131,11 @@ func buildNewRow(access database.Access, newItem NewItem, numbering *itemNumberi
 	}
 	itemNo, err := numbering.issueNumber(0)
 	return numbering.buildItem(newItem.ID, itemNo, newItem.ItemFields), err
+}
+
+func insertItems(ctx context.Context, tx *database.BazaarTx, items []dbgen.InsertItemsParams) error {
+	if _, err := tx.InsertItems(ctx, items); err != nil {
+		return err
+	}
+	return tx.RaiseLastItemNumbers(ctx, collectIDs(items, func(item dbgen.InsertItemsParams) uuid.UUID { return item.VendorID }))
 }

@@ -3,7 +3,6 @@ package catalog
 import (
 	"context"
 	"fmt"
-	"maps"
 	"regexp"
 	"slices"
 	"strconv"
@@ -17,7 +16,8 @@ import (
 
 const (
 	maxVendorNumber = 9999
-	maxItemNo       = 999
+	// MaxItemNo is the highest item number, and so the limit of one vendor's item count.
+	MaxItemNo = 999
 )
 
 // codePattern matches a code as it is printed, "0042017", or handwritten, "42/17" or "42-17".
@@ -115,9 +115,9 @@ func (n *itemNumbering) issueNumber(requestedItemNo int) (int, error) {
 	if itemNo == 0 {
 		itemNo = n.vendor.LastItemNo + 1
 	}
-	if itemNo > maxItemNo {
+	if itemNo > MaxItemNo {
 		return 0, apperror.Conflict(apperror.CodeItemNumbersExhausted,
-			"vendor %d has used item number %d", n.vendor.Number, maxItemNo)
+			"vendor %d has used item number %d", n.vendor.Number, MaxItemNo)
 	}
 	n.vendor.LastItemNo = max(n.vendor.LastItemNo, itemNo)
 	n.activeCount++
@@ -136,20 +136,4 @@ func (n *itemNumbering) buildItem(id uuid.UUID, itemNo int, fields ItemFields) d
 		PriceCents:  fields.PriceCents,
 		Version:     n.bazaar.Version,
 	}
-}
-
-func insertItems(ctx context.Context, tx *database.BazaarTx, items []dbgen.InsertItemsParams) error {
-	if _, err := tx.InsertItems(ctx, items); err != nil {
-		return err
-	}
-	return tx.RaiseLastItemNumbers(ctx, collectIDs(items, func(item dbgen.InsertItemsParams) uuid.UUID { return item.VendorID }))
-}
-
-// collectIDs returns the distinct ids that getID finds in records.
-func collectIDs[Record any](records []Record, getID func(Record) uuid.UUID) []uuid.UUID {
-	ids := map[uuid.UUID]bool{}
-	for _, record := range records {
-		ids[getID(record)] = true
-	}
-	return slices.Collect(maps.Keys(ids))
 }

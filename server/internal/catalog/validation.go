@@ -118,10 +118,3 @@ func checkPrice(priceCents, stepCents int) error {
 		return nil
 	}
 }
-
-// assignIfPresent copies an optional field of a change to its target.
-func assignIfPresent[T any](target, value *T) {
-	if value != nil {
-		*target = *value
-	}
-}

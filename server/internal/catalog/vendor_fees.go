@@ -2,7 +2,6 @@ package catalog
 
 import (
 	"context"
-	"fmt"
 
 	"tagtill/server/internal/audit"
 	"tagtill/server/internal/authz"
@@ -59,5 +58,5 @@ func formatCommission(basisPoints *int) string {
 	if basisPoints == nil {
 		return "null"
 	}
-	return fmt.Sprint(money.ConvertBasisPointsToPct(*basisPoints))
+	return money.FormatPct(*basisPoints)
 }

@@ -12,7 +12,6 @@ sql:
         emit_pointers_for_null_types: true
         output_db_file_name: db.gen.go
         output_models_file_name: models.gen.go
-        output_batch_file_name: batch.gen.go
         output_copyfrom_file_name: copyfrom.gen.go
         overrides:
           - { db_type: uuid, go_type: github.com/google/uuid.UUID }
@@ -25,10 +24,6 @@ sql:
             go_type: { import: time, type: Time, pointer: true }
           - { db_type: pg_catalog.timestamptz, go_type: time.Time }
           - db_type: pg_catalog.timestamptz
-            nullable: true
-            go_type: { import: time, type: Time, pointer: true }
-          - { db_type: date, go_type: time.Time }
-          - db_type: date
             nullable: true
             go_type: { import: time, type: Time, pointer: true }
           # sqlc spells an integer type differently for columns, casts and function results.

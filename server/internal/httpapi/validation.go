@@ -15,11 +15,12 @@ import (
 	"github.com/go-chi/chi/v5"
 
 	"tagtill/server/internal/apperror"
+	"tagtill/server/internal/spreadsheet"
 )
 
 const (
 	maxJSONBodyBytes = 1 << 20
-	maxFileBodyBytes = 5 << 20
+	maxFileBodyBytes = spreadsheet.MaxFileBytes
 	// A larger body gets its first error only: 1 MiB of JSON can hold over a million errors.
 	maxMultiErrorBodyBytes = 16 << 10
 )

@@ -1,8 +1,6 @@
 package label
 
 import (
-	"bytes"
-
 	"tagtill/server/internal/database/dbgen"
 	"tagtill/server/internal/i18n"
 	"tagtill/server/internal/pdf"
@@ -34,9 +32,7 @@ func renderSheets(bazaar dbgen.Bazaar, layout Layout, items []labelItem, request
 			drawCutLines(document, area)
 		}
 	}
-	var output bytes.Buffer
-	err := document.Write(&output)
-	return output.Bytes(), err
+	return document.EncodeBytes()
 }
 
 func drawLabel(document *pdf.Document, drawing Drawing, area pdf.Rectangle) {

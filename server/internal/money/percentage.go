@@ -1,6 +1,12 @@
 package money
 
-import "math"
+import (
+	"math"
+	"strconv"
+)
+
+// BasisPointsPerUnit is 100% in basis points.
+const BasisPointsPerUnit = 10_000
 
 // ConvertPctToBasisPoints converts a JSON percentage. isExact is false if pct has more than two decimals.
 func ConvertPctToBasisPoints(pct float64) (basisPoints int, isExact bool) {
@@ -11,4 +17,9 @@ func ConvertPctToBasisPoints(pct float64) (basisPoints int, isExact bool) {
 // ConvertBasisPointsToPct returns the percentage for a JSON response.
 func ConvertBasisPointsToPct(basisPoints int) float64 {
 	return float64(basisPoints) / 100
+}
+
+// FormatPct returns basisPoints as the JSON text of a percentage, such as "12.5".
+func FormatPct(basisPoints int) string {
+	return strconv.FormatFloat(ConvertBasisPointsToPct(basisPoints), 'f', -1, 64)
 }

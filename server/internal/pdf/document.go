@@ -4,7 +4,6 @@ package pdf
 import (
 	"bytes"
 	"fmt"
-	"io"
 
 	"codeberg.org/go-pdf/fpdf"
 )
@@ -93,10 +92,11 @@ func (d *Document) FillRectangles(gray Gray, rectangles ...Rectangle) {
 	}
 }
 
-// Write finishes the document and writes it to output.
-func (d *Document) Write(output io.Writer) error {
-	if err := d.fpdf.Output(output); err != nil {
-		return fmt.Errorf("write PDF: %w", err)
+// EncodeBytes finishes the document and returns its content.
+func (d *Document) EncodeBytes() ([]byte, error) {
+	var output bytes.Buffer
+	if err := d.fpdf.Output(&output); err != nil {
+		return nil, fmt.Errorf("encode PDF: %w", err)
 	}
-	return nil
+	return output.Bytes(), nil
 }

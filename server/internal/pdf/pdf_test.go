@@ -1,7 +1,6 @@
 package pdf_test
 
 import (
-	"bytes"
 	"strings"
 	"testing"
 
@@ -29,10 +28,10 @@ func TestDrawTextPrintsAnyText(t *testing.T) {
 			document := pdf.NewDocument(pdf.A4, testCase.input)
 			document.AddPage()
 			document.DrawText(pdf.Text{Value: testCase.input, X: 10, Y: 20, Width: 190, Style: bodyStyle})
-			var output bytes.Buffer
-			require.NoError(t, document.Write(&output))
+			content, err := document.EncodeBytes()
+			require.NoError(t, err)
 
-			actual := strings.TrimSpace(pdftest.ExtractPages(t, output.Bytes())[0])
+			actual := strings.TrimSpace(pdftest.ExtractPages(t, content)[0])
 
 			assert.Equal(t, testCase.expected, actual)
 		})

@@ -13,9 +13,6 @@ import (
 	"tagtill/server/internal/vendorportal"
 )
 
-// maxVendorItemCount is the highest item number.
-const maxVendorItemCount = 999
-
 type overviewView struct {
 	*Page
 	Vendor catalog.Vendor
@@ -79,7 +76,7 @@ func (h *handler) showOverview(r *request) error {
 }
 
 func (h *handler) listItems(r *request) ([]catalog.Item, error) {
-	pageRequest := database.PageRequest[catalog.ItemKey]{Size: maxVendorItemCount}
+	pageRequest := database.PageRequest[catalog.ItemKey]{Size: catalog.MaxItemNo}
 	items, err := h.Catalog.ListItems(r.Context(), r.session.Actor, r.session.Bazaar.ID, catalog.ItemFilter{}, pageRequest)
 	return items.Rows, err
 }

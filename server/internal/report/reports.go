@@ -11,9 +11,8 @@ import (
 	"tagtill/server/internal/authz"
 	"tagtill/server/internal/database"
 	"tagtill/server/internal/database/dbgen"
+	"tagtill/server/internal/money"
 )
-
-const basisPointsPerWhole = 10_000
 
 // Reports holds the five reports of one day or of the whole bazaar.
 type Reports struct {
@@ -46,12 +45,12 @@ func (r Reports) LineCount() (lineCount int) {
 
 // SellThroughBasisPoints is SoldItemCount as a share of ItemCount.
 func (r Reports) SellThroughBasisPoints() int {
-	return divideRounded(r.SoldItemCount*basisPointsPerWhole, r.ItemCount)
+	return money.DivideHalfUp(r.SoldItemCount*money.BasisPointsPerUnit, r.ItemCount)
 }
 
 // AverageBasketCents is the mean total of a sale.
 func (r Reports) AverageBasketCents() int {
-	return divideRounded(r.RevenueCents, r.SaleCount)
+	return money.DivideHalfUp(r.RevenueCents, r.SaleCount)
 }
 
 // GetReports computes the reports. A date that is not nil selects one day in the bazaar's time zone.
@@ -117,12 +116,4 @@ func sumSalesByVendor(ctx context.Context, tx *database.BazaarTx, bounds period)
 		return cmp.Or(b.SoldCount-a.SoldCount, b.RevenueCents-a.RevenueCents, a.Vendor.Number-b.Vendor.Number)
 	})
 	return rows, err
-}
-
-// divideRounded rounds half up, and returns 0 for a divisor of 0.
-func divideRounded(dividend, divisor int) int {
-	if divisor == 0 {
-		return 0
-	}
-	return (2*dividend + divisor) / (2 * divisor)
 }

@@ -2,16 +2,7 @@
 // including those in conflict, whose cash is in a drawer.
 package report
 
-import (
-	"context"
-	"time"
-
-	"github.com/google/uuid"
-
-	"tagtill/server/internal/authz"
-	"tagtill/server/internal/database"
-	"tagtill/server/internal/database/dbgen"
-)
+import "tagtill/server/internal/database"
 
 // Service implements the report use cases.
 type Service struct {
@@ -21,27 +12,4 @@ type Service struct {
 // NewService returns a Service.
 func NewService(db *database.DB) *Service {
 	return &Service{db: db}
-}
-
-// Summary holds the dashboard's figures. "Today" is the current day in the bazaar's time zone.
-type Summary struct {
-	dbgen.GetSummaryCountsRow
-	TodayRevenueCents  int
-	TodayRevenueByHour []HourlyRevenue
-}
-
-// GetSummary computes the dashboard's figures.
-func (s *Service) GetSummary(ctx context.Context, actor authz.Actor, bazaarID uuid.UUID) (summary Summary, err error) {
-	err = s.db.WithBazaarSnapshot(ctx, actor, bazaarID, authz.ViewSummary, func(tx *database.BazaarTx) error {
-		now := time.Now()
-		hours, location, err := sumRevenueByHour(ctx, tx, period{now.Add(-maxDayLength), now.Add(maxDayLength)})
-		if err != nil {
-			return err
-		}
-		summary.TodayRevenueByHour = selectDay(hours, now.In(location))
-		_, summary.TodayRevenueCents = sumHours(summary.TodayRevenueByHour)
-		summary.GetSummaryCountsRow, err = tx.GetSummaryCounts(ctx, bazaarID)
-		return err
-	})
-	return summary, err
 }

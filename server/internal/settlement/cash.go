@@ -1,5 +1,14 @@
 package settlement
 
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"tagtill/server/internal/authz"
+	"tagtill/server/internal/database"
+)
+
 // DenominationCount is the number of notes or coins of one value.
 type DenominationCount struct {
 	ValueCents int
@@ -28,6 +37,25 @@ var denominationsByCurrency = map[string]denominationSet{
 	"CHF": {valuesCents: []int{10000, 5000, 2000, 1000, 500, 200, 100, 50, 20, 10, 5}, smallestNoteCents: 1000},
 	"GBP": {valuesCents: []int{2000, 1000, 500, 200, 100, 50, 20, 10, 5, 2, 1}, smallestNoteCents: 500},
 	"USD": {valuesCents: []int{2000, 1000, 500, 100, 25, 10, 5, 1}, smallestNoteCents: 100},
+}
+
+// GetCashBreakdown returns the notes and coins for all outstanding payouts.
+func (s *Service) GetCashBreakdown(
+	ctx context.Context, actor authz.Actor, bazaarID uuid.UUID,
+) (breakdown CashBreakdown, err error) {
+	err = s.withCheckedSnapshot(ctx, actor, bazaarID, authz.ManageSettlements, func(tx *database.BazaarTx) error {
+		rows, err := tx.ListAllSettlements(ctx, bazaarID)
+		if err != nil {
+			return err
+		}
+		payoutsCents := make([]int, len(rows))
+		for index, row := range rows {
+			payoutsCents[index] = row.OutstandingCents
+		}
+		breakdown = computeCashBreakdown(tx.Bazaar.Currency, payoutsCents...)
+		return nil
+	})
+	return breakdown, err
 }
 
 // computeCashBreakdown splits each payout on its own and sums the counts, because each vendor is

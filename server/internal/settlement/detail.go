@@ -52,17 +52,6 @@ func (s *Service) GetSettlement(
 	return detail, err
 }
 
-// GetVendorSettlement is GetSettlement for the settlement of vendorID.
-func (s *Service) GetVendorSettlement(
-	ctx context.Context, actor authz.Actor, bazaarID, vendorID uuid.UUID,
-) (Detail, error) {
-	settlementID, err := s.db.GetVendorSettlementID(ctx, vendorID)
-	if err != nil {
-		return Detail{}, database.MapNotFound(err, "settlement of vendor", vendorID)
-	}
-	return s.GetSettlement(ctx, actor, bazaarID, settlementID)
-}
-
 func loadDetail(ctx context.Context, tx *database.BazaarTx, settlementID uuid.UUID) (Detail, error) {
 	settlement, err := loadSettlement(ctx, tx, settlementID)
 	if err != nil {

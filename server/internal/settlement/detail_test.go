@@ -114,7 +114,7 @@ func TestVendorReadsOnlyTheirOwnFinalSettlement(t *testing.T) {
 	scenario := apitest.NewSaleScenario(t, nil)
 	service, actor := scenario.Server.Services.Settlements, authz.NewVendorActor(scenario.Bazaar.ID, scenario.Vendor42.ID)
 	readDetailAndSlip := func(settlement api.Settlement) []error {
-		_, detailErr := service.GetVendorSettlement(t.Context(), actor, scenario.Bazaar.ID, settlement.VendorID)
+		_, detailErr := service.GetSettlement(t.Context(), actor, scenario.Bazaar.ID, settlement.ID)
 		_, slipErr := service.RenderSlip(t.Context(), actor, scenario.Bazaar.ID, settlement.ID)
 		return []error{detailErr, slipErr}
 	}

@@ -1,8 +1,9 @@
 package settlement
 
 import (
-	"fmt"
 	"strings"
+
+	"tagtill/server/internal/money"
 )
 
 // EPC069-12 limits these fields in characters. Applying the limits to bytes also keeps the payload
@@ -22,7 +23,7 @@ func buildEPCPayload(beneficiaryName, iban string, amountCents int, remittance s
 		"", // BIC.
 		formatEPCField(beneficiaryName, maxEPCNameBytes),
 		iban,
-		fmt.Sprintf("EUR%d.%02d", amountCents/100, amountCents%100),
+		"EUR" + money.FormatDecimal(amountCents, "."),
 		"", // Purpose code.
 		"", // Structured reference.
 		formatEPCField(remittance, maxEPCRemittanceBytes),

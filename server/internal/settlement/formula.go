@@ -1,8 +1,9 @@
 package settlement
 
-import "tagtill/server/internal/database/dbgen"
-
-const basisPointsPerUnit = 10_000
+import (
+	"tagtill/server/internal/database/dbgen"
+	"tagtill/server/internal/money"
+)
 
 // formulaInput is everything that one vendor's payout depends on.
 type formulaInput struct {
@@ -36,7 +37,7 @@ func computeFigures(input formulaInput) figures {
 	result := figures{
 		GrossCents:             input.grossCents,
 		CommissionBasisPoints:  input.commissionBasisPoints,
-		CommissionCents:        divideHalfUp(input.grossCents*input.commissionBasisPoints, basisPointsPerUnit),
+		CommissionCents:        money.DivideHalfUp(input.grossCents*input.commissionBasisPoints, money.BasisPointsPerUnit),
 		LabelFeeItemCount:      input.labelFeeItemCount,
 		LabelFeesCents:         input.labelFeeCents * input.labelFeeItemCount,
 		ParticipationFeeStatus: input.participationFeeStatus,
@@ -50,12 +51,7 @@ func computeFigures(input formulaInput) figures {
 
 	unroundedCents := max(0, netCents)
 	stepCents := max(1, input.payoutRoundingCents)
-	result.PayoutCents = divideHalfUp(unroundedCents, stepCents) * stepCents
+	result.PayoutCents = money.DivideHalfUp(unroundedCents, stepCents) * stepCents
 	result.RoundingCents = result.PayoutCents - unroundedCents
 	return result
-}
-
-// divideHalfUp requires dividend >= 0 and divisor > 0.
-func divideHalfUp(dividend, divisor int) int {
-	return (dividend + divisor/2) / divisor
 }

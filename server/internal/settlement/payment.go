@@ -57,22 +57,3 @@ func (s *Service) updatePayment(
 	})
 	return settlement, err
 }
-
-// GetCashBreakdown returns the notes and coins for all outstanding payouts.
-func (s *Service) GetCashBreakdown(
-	ctx context.Context, actor authz.Actor, bazaarID uuid.UUID,
-) (breakdown CashBreakdown, err error) {
-	err = s.withCheckedSnapshot(ctx, actor, bazaarID, authz.ManageSettlements, func(tx *database.BazaarTx) error {
-		rows, err := tx.ListAllSettlements(ctx, bazaarID)
-		if err != nil {
-			return err
-		}
-		payoutsCents := make([]int, len(rows))
-		for index, row := range rows {
-			payoutsCents[index] = row.OutstandingCents
-		}
-		breakdown = computeCashBreakdown(tx.Bazaar.Currency, payoutsCents...)
-		return nil
-	})
-	return breakdown, err
-}

@@ -64,5 +64,5 @@ func renderSlips(ctx context.Context, tx *database.BazaarTx, settlements []Settl
 			layout.drawSlip(formatter.formatSlip(detail))
 		}
 	}
-	return layout.encodeDocument()
+	return layout.document.EncodeBytes()
 }

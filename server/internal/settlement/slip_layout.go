@@ -1,8 +1,6 @@
 package settlement
 
 import (
-	"bytes"
-
 	"golang.org/x/text/language"
 
 	"tagtill/server/internal/pdf"
@@ -89,12 +87,6 @@ func newSlipLayout(locale, title string) *slipLayout {
 		pageSize = pdf.Letter
 	}
 	return &slipLayout{document: pdf.NewDocument(pageSize, title), pageSize: pageSize}
-}
-
-func (l *slipLayout) encodeDocument() ([]byte, error) {
-	var output bytes.Buffer
-	err := l.document.Write(&output)
-	return output.Bytes(), err
 }
 
 // drawSlip puts the amounts and the signature line first, so that paying out needs only one page.

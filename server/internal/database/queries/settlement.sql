@@ -111,16 +111,13 @@ WHERE settlements.bazaar_id = @bazaar_id
     SELECT vendors.id FROM vendors
     WHERE vendors.bazaar_id = @bazaar_id
       AND (number::text = ltrim(@search, '0')
-        OR fold_text(name) LIKE ALL ((SELECT build_search_patterns(@search))::text[]))
+        OR search_text LIKE ALL ((SELECT build_search_patterns(@search))::text[]))
   ))
 ORDER BY vendor_number
 LIMIT @row_limit::int;
 
 -- name: GetSettlement :one
 SELECT * FROM settlements WHERE id = @id;
-
--- name: GetVendorSettlementID :one
-SELECT id FROM settlements WHERE vendor_id = @vendor_id;
 
 -- name: ListPayees :many
 SELECT id, name, is_placeholder, payout_note, iban FROM vendors WHERE id = ANY (@vendor_ids::uuid[]);
