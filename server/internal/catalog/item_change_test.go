@@ -104,13 +104,12 @@ func TestDeletedItemIsNotFound(t *testing.T) {
 	f.Get(f.buildPath("items", item.ID)).RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
 }
 
-func TestDeletionCanBeRepeated(t *testing.T) {
+func TestItemDeletionCanBeRepeated(t *testing.T) {
 	f := newFixture(t, nil)
 	item := f.CreateItem(f.vendor, nil)
-	f.deleteVendor(f.vendor)
+	f.deleteItem(item)
 
 	f.Delete(f.buildPath("items", item.ID)).RequireStatus(http.StatusNoContent)
-	f.Delete(f.buildPath("vendors", f.vendor.ID)).RequireStatus(http.StatusNoContent)
 }
 
 func TestItemsCannotChangeOnceClosed(t *testing.T) {

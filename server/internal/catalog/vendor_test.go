@@ -190,3 +190,10 @@ func TestVendorListContinuesAtCursor(t *testing.T) {
 	assert.Equal(t, []int{42}, listNumbers(actual.Data))
 	assert.True(t, actual.NextCursor.IsNull())
 }
+
+func TestVendorDeletionCanBeRepeated(t *testing.T) {
+	f := newFixture(t, nil)
+	f.deleteVendor(f.vendor)
+
+	f.Delete(f.buildPath("vendors", f.vendor.ID)).RequireStatus(http.StatusNoContent)
+}

@@ -25,13 +25,20 @@ func TestVendorTakesANumberOnlyByConfirming(t *testing.T) {
 	assert.Equal(t, []any{1, "Anna Berg", newEmail, "+49 30 123"}, []any{actual.Number, actual.Name, *actual.Email, *actual.Phone})
 }
 
-func TestConfirmingOpensThePortalAndMailsItsLink(t *testing.T) {
+func TestConfirmingOpensThePortal(t *testing.T) {
 	f := newFixture(t, nil)
 
 	actual := openPage(t, f.requestSignUp(newEmail)).submitForm("Confirm", nil)
 
 	assert.Equal(t, "You’re in. Your vendor number is 1.", actual.readText("[role=status]"))
-	assert.Equal(t, f.server.URL+actual.url.Path, f.server.WaitForMail(newEmail).FindLink())
+}
+
+func TestConfirmingMailsThePortalLink(t *testing.T) {
+	f := newFixture(t, nil)
+
+	overview := openPage(t, f.requestSignUp(newEmail)).submitForm("Confirm", nil)
+
+	assert.Equal(t, f.server.URL+overview.url.Path, f.server.WaitForMail(newEmail).FindLink())
 }
 
 func TestAddressTakesOneNumberHoweverOftenItConfirms(t *testing.T) {

@@ -63,6 +63,7 @@ func TestDeletedCopyIsInTheCatalogChangesOfTheNextBazaar(t *testing.T) {
 	actual := apitest.Decode[api.CatalogPage](scenario.Organizer.Get(fmt.Sprint(catalogPath, "?sinceVersion=", version)), http.StatusOK).Items
 	require.Len(t, actual, 1)
 	assert.Equal(t, jacketCopy.ID, actual[0].ID)
+	assert.Equal(t, new(true), actual[0].IsDeleted)
 }
 
 func TestItemWhoseCopyWasDeletedCanBePickedUpInTheSourceBazaar(t *testing.T) {

@@ -143,7 +143,7 @@ func TestConflictHasTheFirstReasonThatApplies(t *testing.T) {
 	scenario.Register.UploadConflict(api.ConflictReasonBazaarSettled, lines...)
 }
 
-func TestConflictsArePagedInOrderOfArrivalWithTheCountsOfAllPages(t *testing.T) {
+func TestConflictsArePagedInOrderOfArrival(t *testing.T) {
 	t.Parallel()
 	scenario := apitest.NewSaleScenario(t, nil)
 	_, doubleSale := sellJacketTwice(scenario)
@@ -156,7 +156,18 @@ func TestConflictsArePagedInOrderOfArrivalWithTheCountsOfAllPages(t *testing.T) 
 	assert.Equal(t, doubleSale, firstPage.Data[0].Sale)
 	assert.Equal(t, []api.Conflict{{Sale: lateSale, DisputedLines: []api.DisputedLine{}}}, secondPage.Data)
 	assert.True(t, secondPage.NextCursor.IsNull())
-	assert.Equal(t, []int{2, 1, 300}, []int{firstPage.TotalCount, firstPage.LateSaleCount, firstPage.LateSaleTotalCents})
+}
+
+func TestConflictCountsCoverAllPages(t *testing.T) {
+	t.Parallel()
+	scenario := apitest.NewSaleScenario(t, nil)
+	sellJacketTwice(scenario)
+	scenario.Organizer.CloseBazaar(scenario.Bazaar.ID)
+	scenario.Register.UploadConflict(api.ConflictReasonBazaarClosed, apitest.BuildItemLine(scenario.Boots))
+
+	actual := scenario.ListConflicts("limit=1")
+
+	assert.Equal(t, []int{2, 1, 300}, []int{actual.TotalCount, actual.LateSaleCount, actual.LateSaleTotalCents})
 }
 
 func TestAcceptingLateSalesCountsMoreThanOneBatch(t *testing.T) {

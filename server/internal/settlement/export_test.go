@@ -99,16 +99,25 @@ func TestListSlipAndExportsAgreeForEveryVendor(t *testing.T) {
 	}
 }
 
-func TestSettlementExportUsesTheLocaleAndKeepsAFormulaAsText(t *testing.T) {
+func TestSettlementExportUsesTheLocale(t *testing.T) {
 	t.Parallel()
 	scenario := apitest.NewSaleScenario(t, apitest.JSON{"locale": "de-DE"})
-	scenario.Organizer.Patch(scenario.BuildPath("vendors", scenario.Vendor42.ID), apitest.JSON{"name": "=1+1"})
 	settleJacketSale(t, scenario)
 
 	actual := readExport(t, scenario, "settlements", ';')[1]
 
-	assert.Equal(t, "'=1+1", actual["Name"])
 	assert.Equal(t, "3,60", actual["Auszahlung"])
+}
+
+func TestSettlementExportEscapesAFormula(t *testing.T) {
+	t.Parallel()
+	scenario := apitest.NewSaleScenario(t, nil)
+	scenario.Organizer.Patch(scenario.BuildPath("vendors", scenario.Vendor42.ID), apitest.JSON{"name": "=1+1"}).RequireStatus(http.StatusOK)
+	settleJacketSale(t, scenario)
+
+	actual := readExport(t, scenario, "settlements", ',')[1]
+
+	assert.Equal(t, "'=1+1", actual["Name"])
 }
 
 func TestSaleExportListsAVoidedLineWithoutCreditingIt(t *testing.T) {

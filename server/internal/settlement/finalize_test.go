@@ -79,7 +79,18 @@ func TestOnlyIncompleteRegistersAreAuditedAsIgnored(t *testing.T) {
 	assert.Equal(t, expected, scenario.ListAuditDetails(api.AuditActionRegisterIgnored))
 }
 
-func TestBazaarWithoutVendorsCanBeFinalizedAndStillCountsALateSale(t *testing.T) {
+func TestBazaarWithoutVendorsCanBeFinalized(t *testing.T) {
+	t.Parallel()
+	organizer := apitest.NewServer(t).CreateUser("Olga")
+	bazaarID := organizer.CloseBazaar(organizer.OpenBazaar(organizer.CreateBazaar(nil).ID).ID).ID
+
+	organizer.Post(apitest.BuildPath(bazaarID, "settlements/finalize"), nil).RequireStatus(http.StatusOK)
+
+	actual := apitest.Decode[api.Bazaar](organizer.Get(apitest.BuildPath(bazaarID)), http.StatusOK)
+	assert.Equal(t, api.BazaarStatusSettled, actual.Status)
+}
+
+func TestLateSaleIsOutstandingInABazaarFinalizedWithoutVendors(t *testing.T) {
 	t.Parallel()
 	organizer := apitest.NewServer(t).CreateUser("Olga")
 	bazaarID := organizer.CloseBazaar(organizer.OpenBazaar(organizer.CreateBazaar(apitest.JSON{"commissionPct": 0}).ID).ID).ID

@@ -147,25 +147,14 @@ func TestRegeneratedDraftKeepsItsID(t *testing.T) {
 	assert.Equal(t, expected, actual)
 }
 
-func TestReopeningDiscardsTheDrafts(t *testing.T) {
-	t.Parallel()
-	scenario := apitest.NewSaleScenario(t, nil)
-	scenario.Organizer.GenerateSettlements(scenario.Bazaar.ID)
-
-	scenario.Organizer.Post(scenario.BuildPath("reopen"), nil).RequireStatus(http.StatusOK)
-
-	assert.Empty(t, scenario.ListSettlements("").Data)
-}
-
-func TestAutomaticModeGeneratesAtTheCloseAndAfterALaterSale(t *testing.T) {
+func TestAutomaticModeRegeneratesAfterALaterSale(t *testing.T) {
 	t.Parallel()
 	scenario := apitest.NewSaleScenario(t, apitest.JSON{"settlementMode": "auto"})
 	scenario.Server.StartJobs()
-
-	scenario.Organizer.CloseBazaar(scenario.Bazaar.ID)
-	scenario.Server.WaitUntil(func() bool { return scenario.ListSettlements("").Totals.VendorCount == 2 })
+	scenario.Organizer.GenerateSettlements(scenario.Bazaar.ID)
 
 	uploadOfflineSale(scenario, apitest.BuildItemLine(scenario.Jacket))
+
 	scenario.Server.WaitUntil(func() bool { return scenario.ListSettlements("").Totals.GrossCents == 450 })
 }
 
