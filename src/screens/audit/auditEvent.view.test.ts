@@ -14,7 +14,7 @@ test.each([
   [
     'fee_changed',
     { field: 'commissionPct', vendorNumber: 42, previousValue: 'null', newValue: '12.5' },
-    "Vendor 42 · Bazaar's rate → 12.5%",
+    'Vendor 42 · Bazaar’s rate → 12.5%',
   ],
   [
     'fee_changed',
