@@ -32,11 +32,14 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/adaptive-icon.png',
       backgroundColor: DARK_BACKGROUND,
     },
-    // Expo's template and expo-file-system declare these, and the app uses none of them.
+    // Expo's template and dependencies declare these, and the app uses none of them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   plugins: [
@@ -71,8 +74,11 @@ const config: ExpoConfig = {
 // A function, because `expo export` loads this module once before it sets NODE_ENV.
 export default function getConfig(): ExpoConfig {
   const isReleaseBuild = process.env.NODE_ENV === 'production' || process.env.EAS_BUILD === 'true';
-  if (isReleaseBuild && !process.env.EXPO_PUBLIC_API_URL) {
-    throw new Error('EXPO_PUBLIC_API_URL must be set to the URL of the server for a release build');
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (isReleaseBuild && !apiUrl?.startsWith('https://')) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be an HTTPS URL for a release build, received ${String(apiUrl)}`,
+    );
   }
   return config;
 }

@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 // The default of 1 s is shorter than one render of the whole app on a loaded machine.
@@ -5,6 +6,14 @@ configure({ asyncUtilTimeout: 15_000 });
 
 // React's development build captures a stack for each element, and Jest sets a depth of 100.
 Error.stackTraceLimit = 15;
+
+// A request that ends after its test starts a `gcTime` timer, which must not keep Node running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({

@@ -1,8 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { useDevice } from '../context/DeviceContext';
 import { useApiClient } from '../hooks/useApiClient';
 import { useAuth } from '../hooks/useAuth';
 import { useLocale } from '../hooks/useLocale';
+import { withClosedRegisters } from '../sync/registerActions';
 import {
   confirmPasswordReset,
   deleteCurrentUser,
@@ -44,13 +46,14 @@ export function useUpdateUser(): UseMutationResult<User, Error, UserUpdate> {
 }
 
 export function useDeleteAccount(): UseMutationResult<void, Error, AccountDeletion> {
-  const client = useApiClient();
-  const { signOut } = useAuth();
+  const device = useDevice();
+  const { client, store, session } = device;
   return useMutation({
-    mutationFn: async (body) => {
-      await deleteCurrentUser({ client, body });
-      await signOut();
-    },
+    mutationFn: (body) =>
+      withClosedRegisters(device, Object.keys(store.getState().registers), async () => {
+        await deleteCurrentUser({ client, body });
+        await session.signOut();
+      }),
     retry: false,
   });
 }

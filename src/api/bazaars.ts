@@ -17,7 +17,7 @@ import {
   updateBazaar,
 } from './generated';
 import type { Bazaar, BazaarCopy, BazaarCreate, BazaarUpdate, Summary } from './generated';
-import { getBazaarQueryKey } from './queryKeys';
+import { getBazaarQueryKey, PERSISTED_QUERY_OPTIONS } from './queryKeys';
 
 const statusTransitions = { open: openBazaar, close: closeBazaar, reopen: reopenBazaar };
 
@@ -25,6 +25,7 @@ export function useSummary(): UseQueryResult<Summary> {
   const client = useApiClient();
   const bazaarId = useBazaarId();
   return useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
     // The dashboard stays mounted behind the register, where every sale would refetch it.
     subscribed: useIsFocused(),
     queryKey: getBazaarQueryKey(bazaarId, 'summary'),

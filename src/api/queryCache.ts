@@ -17,6 +17,7 @@ import {
   isPersistedQueryKey,
   LOCAL_QUERY_PREFIX,
   LOCAL_SALES_QUERY_PREFIX,
+  PERSISTED_QUERY_OPTIONS,
 } from './queryKeys';
 import { watchRoleChanges } from './roleChanges';
 
@@ -42,6 +43,7 @@ export async function openQueryCache(
     persister: createAsyncStoragePersister({ storage: services.keyValueStorage, key: 'queries' }),
     buster: services.deviceInfo.appVersion,
     maxAge: Infinity,
+    hydrateOptions: { defaultOptions: { queries: PERSISTED_QUERY_OPTIONS } },
     dehydrateOptions: {
       // A query whose refresh failed keeps its data, which an offline start needs.
       shouldDehydrateQuery: ({ queryKey, state }) =>

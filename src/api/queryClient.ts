@@ -21,10 +21,8 @@ export function createQueryClient(options: QueryClientOptions): QueryClient {
   const queryClient: QueryClient = new QueryClient({
     defaultOptions: {
       // `always`, because the connectivity status can be wrong and must not hold a request back.
-      // Collecting an unused query would also delete it from storage.
       queries: {
         networkMode: 'always',
-        gcTime: Infinity,
         retry: false,
         refetchOnWindowFocus: false,
       },

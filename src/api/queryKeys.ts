@@ -19,6 +19,9 @@ export function getBazaarQueryKey(
   return [...getBazaarQueryPrefix(bazaarId), resource, ...parameters];
 }
 
+/** For the queries of `isPersistedQueryKey`, since collecting one also deletes it from storage. */
+export const PERSISTED_QUERY_OPTIONS = { gcTime: Infinity };
+
 /** Only these queries are written to storage, which keeps vendors' details and payouts off it. */
 export function isPersistedQueryKey([scope, , resource]: QueryKey): boolean {
   return (

@@ -1,10 +1,12 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
+import { useDevice } from '../context/DeviceContext';
 import { useApiClient } from '../hooks/useApiClient';
 import { useAuth } from '../hooks/useAuth';
 import { useBazaarId } from '../hooks/useBazaar';
 import { useBazaarSelection } from '../hooks/useBazaarSelection';
+import { withClosedRegisters } from '../sync/registerActions';
 import {
   acceptInvitation,
   createMembership,
@@ -16,12 +18,13 @@ import {
 } from './generated';
 import type { Bazaar, Membership, MembershipCreate, Role } from './generated';
 import { fetchAllPages, MAX_PAGE_SIZE } from './pagination';
-import { getBazaarQueryKey } from './queryKeys';
+import { getBazaarQueryKey, PERSISTED_QUERY_OPTIONS } from './queryKeys';
 
 export function useTeam(): UseQueryResult<Membership[]> {
   const client = useApiClient();
   const path = { bazaarId: useBazaarId() };
   return useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
     queryKey: getBazaarQueryKey(path.bazaarId, 'team'),
     queryFn: ({ signal }) =>
       fetchAllPages((cursor) =>
@@ -62,16 +65,22 @@ export function useChangeRole(): UseMutationResult<unknown, Error, { id: string;
   });
 }
 
-/** Removing the user's own membership also deselects the bazaar. */
+/** Removing the user's own membership also closes the register and deselects the bazaar. */
 export function useRemoveMember(): UseMutationResult<void, Error, Membership> {
   const client = useApiClient();
+  const device = useDevice();
   const { user } = useAuth();
   const { selectBazaar } = useBazaarSelection();
   return useMutation({
     mutationFn: async ({ id, bazaarId, userId }) => {
-      await deleteMembership({ client, path: { bazaarId, id } });
+      const options = { client, path: { bazaarId, id } };
       if (userId !== undefined && userId === user?.id) {
-        selectBazaar(null);
+        await withClosedRegisters(device, [bazaarId], async () => {
+          await deleteMembership(options);
+          selectBazaar(null);
+        });
+      } else {
+        await deleteMembership(options);
       }
     },
   });

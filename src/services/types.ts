@@ -98,6 +98,7 @@ export interface Sharing {
 export interface PickedFile {
   name: string;
   sizeBytes: number;
+  /** Can be called only once. */
   readBytes: () => Promise<Uint8Array>;
 }
 

@@ -20,7 +20,15 @@ export interface RegisterState {
 }
 
 export type RegisterChanges = Partial<
-  Pick<RegisterState, 'sequence' | 'isActive' | 'isClosedByUser' | 'floatCents' | 'countedCents'>
+  Pick<
+    RegisterState,
+    | 'sequence'
+    | 'isActive'
+    | 'isClosedByUser'
+    | 'acknowledgedHeartbeat'
+    | 'floatCents'
+    | 'countedCents'
+  >
 >;
 
 type RegisterAction<Fields> = PayloadAction<{ bazaarId: string } & Fields>;

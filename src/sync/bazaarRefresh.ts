@@ -1,5 +1,3 @@
-import { v4 as generateUuid } from 'uuid';
-
 import { getErrorKind } from '../api/apiError';
 import { fetchBazaarList } from '../api/bazaarList';
 import { getBazaar } from '../api/generated';
@@ -43,7 +41,7 @@ export async function refreshSelectedBazaar(context: SyncContext): Promise<void>
   }
 }
 
-/** Lets the registers and queues of the other bazaars learn of a close or a new role. */
+/** Applies the status and role of each bazaar that is not selected to its register and queue. */
 export async function refreshAllBazaars(context: SyncContext): Promise<void> {
   const { client, store, events } = context;
   if (!store.getState().session.user) {
@@ -56,6 +54,12 @@ export async function refreshAllBazaars(context: SyncContext): Promise<void> {
     if (bazaar.id !== getSelectedBazaar(context)?.id) {
       if (!canActivateRegister(bazaar)) {
         store.dispatch(changeRegister({ bazaarId: bazaar.id, changes: { isActive: false } }));
+      }
+      if (bazaar.role !== 'helper' && bazaar.status !== 'settled') {
+        // Makes a heartbeat due, whose response reveals the sales that a restored backup lacks.
+        store.dispatch(
+          changeRegister({ bazaarId: bazaar.id, changes: { acknowledgedHeartbeat: null } }),
+        );
       }
       events.emit('bazaarReceived', bazaar);
     }

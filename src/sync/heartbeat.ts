@@ -25,7 +25,7 @@ function buildHeartbeat(context: SyncContext, register: RegisterState): Heartbea
   };
 }
 
-/** The selected bazaar's register always reports; another one only when its state has changed. */
+/** The selected bazaar's register always reports; another one only an unacknowledged state. */
 function isHeartbeatDue(context: SyncContext, bazaarId: string, register: RegisterState): boolean {
   const { session, syncStatus } = context.store.getState();
   const pauseReason = syncStatus.pauseReasons[bazaarId];

@@ -1,4 +1,6 @@
-import { changeRegister, type RegisterChanges } from '../storage/registersSlice';
+import { headHealth } from '../api/generated';
+import { changeRegister, isRegisterSelling, type RegisterChanges } from '../storage/registersSlice';
+import { sendDueHeartbeats } from './heartbeat';
 import { assertWithinLimits } from './saleLimits';
 import type { SyncContext } from './types';
 
@@ -22,4 +24,38 @@ export function createRegisterActions(context: SyncContext, bazaarId: string): R
     closeRegister: (countedCents) => saveChanges({ isClosedByUser: true, countedCents }),
     reopenRegister: () => saveChanges({ isClosedByUser: false, countedCents: null }),
   };
+}
+
+/**
+ * Reports `isSelling: false` for `bazaarIds` and then runs `revokeAccess`, after which the server
+ * refuses their heartbeats. If that rejects, the registers sell again.
+ */
+export async function withClosedRegisters(
+  context: SyncContext,
+  bazaarIds: string[],
+  revokeAccess: () => Promise<void>,
+): Promise<void> {
+  const { client, store } = context;
+  // An offline register must not close, because reopening it needs the server.
+  await headHealth({ client });
+  const sellingBazaarIds = bazaarIds.filter((bazaarId) => {
+    const register = store.getState().registers[bazaarId];
+    return register && isRegisterSelling(register);
+  });
+
+  function changeRegisters(changes: RegisterChanges): void {
+    for (const bazaarId of sellingBazaarIds) {
+      store.dispatch(changeRegister({ bazaarId, changes }));
+    }
+  }
+
+  // A refresh of the selected bazaar would undo `isActive: false` during the request.
+  changeRegisters({ isClosedByUser: true });
+  try {
+    await sendDueHeartbeats(context);
+    await revokeAccess();
+    changeRegisters({ isActive: false });
+  } finally {
+    changeRegisters({ isClosedByUser: false });
+  }
 }

@@ -1,4 +1,5 @@
 import { POLL_DELAY_MS, setUpTestRegisters } from '../../dev/testing/testRegister';
+import { selectBazaar } from './bazaarSelection';
 import { resyncSelectedBazaar } from './resync';
 
 const startRegister = setUpTestRegisters();
@@ -10,6 +11,23 @@ it('uploads every recorded sale again when a heartbeat finds fewer on the server
 
   register.server.records.sales.pop();
   await register.waitUntil(() => register.serverSaleIds.length === 2, POLL_DELAY_MS);
+
+  expect(register.serverSaleIds).toEqual(expected);
+});
+
+it('uploads the missing sales of a closed bazaar that is not selected', async () => {
+  const register = await startRegister();
+  const { server, bazaar } = register;
+  const expected = [await register.sellItems()];
+  await register.waitUntilSynced();
+  server.updateBazaar(bazaar.id, { status: 'closed' });
+  await register.waitUntil(
+    () => !register.state.registers[bazaar.id].acknowledgedHeartbeat.isSelling,
+  );
+  selectBazaar(register.device, server.seedBazaar());
+
+  server.records.sales.pop();
+  await register.waitUntil(() => register.serverSaleIds.length === 1, POLL_DELAY_MS);
 
   expect(register.serverSaleIds).toEqual(expected);
 });

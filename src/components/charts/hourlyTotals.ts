@@ -1,6 +1,5 @@
-import { TZDate } from '@date-fns/tz';
-
 import type { HourlyRevenue } from '../../api/generated';
+import { createTimeOfDayConverter } from '../../utils/timeOfDay';
 
 export interface HourlyTotal {
   /** `9:00` */
@@ -10,9 +9,10 @@ export interface HourlyTotal {
 
 /** Sums revenue by hour of the day in `timeZone`, with 0 for an hour between two that have sales. */
 export function getHourlyTotals(hours: readonly HourlyRevenue[], timeZone: string): HourlyTotal[] {
+  const getTimeOfDay = createTimeOfDayConverter(timeZone);
   const centsByHour = new Map<number, number>();
   for (const { startsAt, revenueCents } of hours) {
-    const hour = new TZDate(startsAt, timeZone).getHours();
+    const { hour } = getTimeOfDay(startsAt);
     centsByHour.set(hour, (centsByHour.get(hour) ?? 0) + revenueCents);
   }
   if (centsByHour.size === 0) {

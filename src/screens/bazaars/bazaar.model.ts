@@ -1,6 +1,6 @@
-import { TZDate } from '@date-fns/tz';
 import { addHours } from 'date-fns/addHours';
-import { startOfHour } from 'date-fns/startOfHour';
+import { startOfMinute } from 'date-fns/startOfMinute';
+import { subMinutes } from 'date-fns/subMinutes';
 
 import type {
   Bazaar,
@@ -13,6 +13,7 @@ import type {
 import { MIN_PRICE_CENTS, parseCents, parsePercentage } from '../../utils/amount';
 import { getChangedFields } from '../../utils/changedFields';
 import type { Formatter } from '../../utils/formatter';
+import { createTimeOfDayConverter } from '../../utils/timeOfDay';
 
 const DEFAULT_DURATION_HOURS = 4;
 const LAST_HOUR_OF_DAY = 23;
@@ -53,12 +54,12 @@ type EditableBazaar = Omit<Bazaar, 'id' | 'status' | 'createdBy' | 'role' | 'ver
 
 /** Returns a schedule that starts at the next full hour of today in `timeZone`. */
 export function createDefaultSchedule(nowMs: number, timeZone: string): Schedule {
-  const currentHour = startOfHour(new TZDate(nowMs, timeZone));
-  const start = addHours(currentHour, currentHour.getHours() === LAST_HOUR_OF_DAY ? 0 : 1);
-  const utcStart = new Date(start.getTime());
+  const { hour, minute } = createTimeOfDayConverter(timeZone)(nowMs);
+  const currentHour = subMinutes(startOfMinute(nowMs), minute);
+  const start = addHours(currentHour, hour === LAST_HOUR_OF_DAY ? 0 : 1);
   return {
-    startsAt: utcStart.toISOString(),
-    endsAt: addHours(utcStart, DEFAULT_DURATION_HOURS).toISOString(),
+    startsAt: start.toISOString(),
+    endsAt: addHours(start, DEFAULT_DURATION_HOURS).toISOString(),
   };
 }
 

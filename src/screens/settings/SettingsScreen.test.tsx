@@ -109,6 +109,18 @@ describe('Account deletion', () => {
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
   });
 
+  it('reports isSelling false before the session is revoked', async () => {
+    getServer().seedResponse('DELETE /me', () => {
+      getServer().records.usersByToken.clear();
+      return { status: 204 };
+    });
+
+    await submitDeletion();
+
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(getServer().records.registers).toMatchObject([{ isSelling: false }]);
+  });
+
   it('shows the invalid_password error', async () => {
     getServer().refuseCalls('DELETE /me', 422, 'invalid_password');
 

@@ -18,6 +18,16 @@ it.each(['granted', 'denied', 'undetermined'])('reads the permission %s', async 
   expect(await camera.getPermission()).toBe(expected);
 });
 
+it('reads an expired one-time grant as undetermined', async () => {
+  Camera.getCameraPermissionsAsync.mockResolvedValue({
+    status: 'denied',
+    granted: false,
+    canAskAgain: true,
+  });
+
+  expect(await camera.getPermission()).toBe('undetermined');
+});
+
 it("reads only Code 128 by default, and so ignores a manufacturer's barcode", () => {
   render(<camera.Viewfinder isTorchOn onCodeScanned={jest.fn()} />);
 

@@ -31,7 +31,11 @@ function Viewfinder(props: ViewfinderProps): ReactElement {
 }
 
 export const camera: Camera = {
-  getPermission: async () => convertPermission(await ExpoCamera.getCameraPermissionsAsync()),
+  getPermission: async () => {
+    const response = await ExpoCamera.getCameraPermissionsAsync();
+    // Android reports an expired one-time grant as denied, with `canAskAgain`.
+    return !response.granted && response.canAskAgain ? 'undetermined' : convertPermission(response);
+  },
   requestPermission: async () =>
     convertPermission(await ExpoCamera.requestCameraPermissionsAsync()),
   Viewfinder,

@@ -96,6 +96,15 @@ describe('picking a file', () => {
     expect(Uint8Array.from(await actual.readBytes())).toEqual(bytes);
   });
 
+  it('deletes the cached copy after reading it', async () => {
+    const uri = writeTestFile('copy');
+    getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ name: 'vendors.csv', uri }] });
+
+    await (await filePicker.pickFile()).readBytes();
+
+    expect(new File(uri).exists).toBe(false);
+  });
+
   it('returns null when the user cancels', async () => {
     getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 

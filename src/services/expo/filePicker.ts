@@ -12,6 +12,14 @@ export const filePicker: FilePicker = {
       return null;
     }
     const file = new File(asset.uri);
-    return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+    return {
+      name: asset.name,
+      sizeBytes: file.size,
+      // The copy can hold vendors' bank details.
+      readBytes: () =>
+        file.bytes().finally(() => {
+          file.delete();
+        }),
+    };
   },
 };

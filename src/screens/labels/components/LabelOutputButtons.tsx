@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGenerateLabels } from '../../../api/labels';
-import { AppButton } from '../../../components';
+import { AppButton, AppText } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
 import { useToast } from '../../../context/ToastContext';
 import { useBazaar } from '../../../hooks/useBazaar';
@@ -57,6 +57,9 @@ export function LabelOutputButtons({
   }
   return (
     <>
+      <AppText variant="caption" color="secondary" align="center">
+        {t('printHint')}
+      </AppText>
       <AppButton
         label={t('share')}
         icon={Share}
