@@ -66,8 +66,9 @@ export async function setOffline(services: FakeServices, isOffline: boolean): Pr
   });
 }
 
+/** The field also receives keys behind a sheet. */
 export function scanText(text: string): void {
-  const field = screen.getByLabelText('Scanner input');
+  const field = screen.getByLabelText('Scanner input', { hidden: true });
   fireEvent.changeText(field, text);
   fireEvent(field, 'submitEditing', { nativeEvent: { text } });
 }

@@ -67,10 +67,18 @@ export async function renderApp(
   return { services, user: userEvent.setup() };
 }
 
+/** Matches the role of a tab on Android and on iOS. */
+export const TAB_ROLE = /^(tab|button)$/;
+
+export async function findTabBar(): Promise<ReturnType<typeof within>> {
+  return within(await screen.findByTestId('tab-bar'));
+}
+
 /** Opens a tab, or an entry of the More sheet, by its English label. */
 export async function openDestination(name: string): Promise<void> {
-  const moreTab = await screen.findByRole('tab', { name: 'More' });
-  const tab = screen.queryByRole('tab', { name });
+  const tabBar = await findTabBar();
+  const moreTab = tabBar.getByRole(TAB_ROLE, { name: 'More' });
+  const tab = tabBar.queryByRole(TAB_ROLE, { name });
   await fireEventAsync.press(tab ?? moreTab);
   if (!tab) {
     await fireEventAsync.press(

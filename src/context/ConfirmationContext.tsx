@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ConfirmationDialog, type Confirmation } from '../components/common/ConfirmationDialog';
+import { ModalBackground } from '../components/common/ModalBackground';
 
 /** Resolves to true if the user confirms, and to false if they cancel or dismiss the dialog. */
 type RequestConfirmation = (confirmation: Confirmation) => Promise<boolean>;
@@ -26,7 +27,7 @@ export function ConfirmationProvider({ children }: { children: ReactNode }): Rea
 
   return (
     <ConfirmationContext value={requestConfirmation}>
-      {children}
+      <ModalBackground isModalOpen={request !== null}>{children}</ModalBackground>
       {request && (
         <ConfirmationDialog
           {...request.confirmation}

@@ -1,10 +1,12 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import {
+  findTabBar,
   openDestination,
   pressButton,
   renderApp,
   setUpMemoryServer,
+  TAB_ROLE,
 } from '../../dev/testing/renderApp';
 import type { Bazaar } from '../api/generated';
 
@@ -16,7 +18,7 @@ function getLabels(controls: ReturnType<typeof screen.getAllByRole>) {
 
 async function getMoreLabels(fields: Partial<Bazaar>) {
   await renderApp(getServer(), { bazaar: getServer().seedBazaar(fields) });
-  fireEvent.press(screen.getByRole('tab', { name: 'More' }));
+  fireEvent.press((await findTabBar()).getByText('More'));
   return getLabels(within(await screen.findByLabelText('More')).getAllByRole('button'));
 }
 
@@ -28,11 +30,17 @@ describe('Tab bar', () => {
   ] as const)('has the tabs of the role $role', async ({ role, expected }) => {
     await renderApp(getServer(), { bazaar: getServer().seedBazaar({ role }) });
 
-    expect(getLabels(await screen.findAllByRole('tab'))).toEqual(expected);
+    expect(getLabels((await findTabBar()).getAllByRole(TAB_ROLE))).toEqual(expected);
   });
 });
 
 describe('More sheet', () => {
+  it('hides the screen behind it from screen readers', async () => {
+    await getMoreLabels({});
+
+    expect(screen.queryByRole('heading', { name: 'Overview' })).toBeNull();
+  });
+
   it.each([
     { role: 'cashier', expected: ['Vendors', 'Items', 'Support', 'Settings'] },
     { role: 'helper', expected: ['Labels', 'Pickup', 'Support', 'Settings'] },

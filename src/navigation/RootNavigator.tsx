@@ -1,8 +1,8 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ComponentType, type ReactElement } from 'react';
-import { Portal } from 'react-native-paper';
 
+import { SheetHost } from '../components/common/SheetHost';
 import { useInvitationLink } from '../context/InvitationLinkContext';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useAuth } from '../hooks/useAuth';
@@ -89,7 +89,7 @@ export function RootNavigator(): ReactElement {
       }}
     >
       {/* Sheets render in this host, where they can navigate, and below dialogs and toasts. */}
-      <Portal.Host>
+      <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {isSignedIn ? (
             // A new key empties the stack, so that no screen outlives the bazaar that it shows.
@@ -101,7 +101,7 @@ export function RootNavigator(): ReactElement {
             signedOutScreens
           )}
         </Stack.Navigator>
-      </Portal.Host>
+      </SheetHost>
     </NavigationContainer>
   );
 }

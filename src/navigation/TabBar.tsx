@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { FittedText, Icon, Touchable } from '../components';
 import { useBazaar } from '../hooks/useBazaar';
@@ -11,6 +11,9 @@ import { useDisclosure } from '../hooks/useDisclosure';
 import { createStylesHook } from '../theme';
 import { barTabsByRole, getDestination } from './destinations';
 import { MoreSheet } from './MoreSheet';
+
+// iOS has no accessibility trait for `tab`, so VoiceOver would read the label as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +24,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const activeName = state.routes[state.index]?.name;
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="tablist" testID="tab-bar" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {barNames.map((name) => {
         const { icon, labelKey } = getDestination(name, bazaar);
         const hasShortLabel = name === 'Sales' || name === 'Lookup';
@@ -59,7 +62,7 @@ function TabButton({ icon, label, isSelected, onPress }: TabButtonProps): ReactE
   const styles = useStyles();
   const color = isSelected ? 'accent' : 'secondary';
   return (
-    <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={styles.tab}>
+    <Touchable role={TAB_ROLE} aria-selected={isSelected} onPress={onPress} style={styles.tab}>
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
         <Icon icon={icon} color={color} />
       </View>

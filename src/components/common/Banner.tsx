@@ -38,7 +38,7 @@ export function Banner({
   const { t } = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
-  useAnnouncement(message === undefined ? title : `${title}. ${message}`);
+  useAnnouncement(message === undefined ? title : `${title}. ${message}`, { isQueued: true });
 
   const content = (
     <>

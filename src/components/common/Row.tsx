@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View, type AccessibilityProps } from 'react-native';
+import { View, type AccessibilityProps } from 'react-native';
 
-import { createStylesHook, MAX_FONT_SCALE, useTheme, type Tone } from '../../theme';
+import { useFontScale } from '../../hooks/useFontScale';
+import { createStylesHook, useTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IsInRowGroupContext } from './RowGroup';
@@ -53,7 +54,7 @@ export function Row({
 }: RowProps): ReactElement {
   const styles = useStyles();
   const { fontSize } = useTheme().typography.rowTitle;
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const letterWidth = fontSize * fontScale * AVERAGE_LETTER_WIDTH_EM;
   const isInGroup = useContext(IsInRowGroupContext);
   const hasTile = icon !== undefined || tileText !== undefined;

@@ -21,6 +21,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useSheetRegistration } from './SheetHost';
 
 export const IsInSheetContext = createContext(false);
 
@@ -66,6 +67,7 @@ function OpenSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useAnnouncement(title);
+  useSheetRegistration();
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -78,7 +80,14 @@ function OpenSheet({
   }, [onClose]);
 
   return (
-    <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+    <View
+      role="dialog"
+      aria-modal
+      accessibilityViewIsModal
+      onAccessibilityEscape={onClose}
+      aria-label={title}
+      style={StyleSheet.absoluteFill}
+    >
       <BottomSheet
         accessible={false}
         accessibilityRole="none"

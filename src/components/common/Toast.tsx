@@ -25,7 +25,7 @@ export function Toast({ tone, message, action, onDismiss }: ToastProps): ReactEl
   const theme = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  useAnnouncement(message);
+  useAnnouncement(message, { isQueued: true });
 
   return (
     <View style={[styles.overlay, { top: insets.top + theme.spacing.sm }]}>

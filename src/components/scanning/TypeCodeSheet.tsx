@@ -19,7 +19,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { createStylesHook } from '../../theme';
 import { parseFullCode, parseShortCode } from './itemCode';
-import { getItemCaption } from './itemText';
+import { getItemCaption, getUnknownCodeMessage } from './itemText';
 import { useItemLookup } from './useItemLookup';
 
 /** A code with its AIM identifier has 10 characters. A longer barcode must not be cut to a code. */
@@ -95,7 +95,7 @@ function TypeCodeForm({
     if (!item) {
       const title = lookup.isError
         ? getErrorMessage(lookup.error)
-        : t('typeCode.unknown', { code });
+        : getUnknownCodeMessage(code, lookup.data.isServerChecked);
       return <Banner tone="warning" title={title} />;
     }
     const isUnavailable = !isItemForSale(item);

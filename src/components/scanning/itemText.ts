@@ -13,6 +13,12 @@ export function getItemCaption({ code, size }: { code: string; size?: string | n
   return joinCaption(code, formatSize(size));
 }
 
+export function getUnknownCodeMessage(code: string, isServerChecked: boolean): string {
+  return i18n.t(isServerChecked ? 'register:typeCode.unknown' : 'register:refusal.unknownOffline', {
+    code,
+  });
+}
+
 /** Returns `sold 10:42 at Main door`, or `null` for an item without a sale time. */
 export function getSoldCaption(
   { soldAt, soldDeviceName }: LocalItem,

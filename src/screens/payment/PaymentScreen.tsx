@@ -65,32 +65,35 @@ export function PaymentScreen({ navigation }: StackScreenProps<'Payment'>): Reac
       subtitle={t('common:counts.items', { count: lines.length })}
       hasPadding={false}
       footer={
-        <AppButton
-          label={t('payment.complete')}
-          icon={Check}
-          isLoading={submittedCart !== null}
-          isDisabled={sellingBlock !== null || lines.length === 0 || tenderedCents < totalCents}
-          onPress={() => void submitSale()}
-        />
+        <>
+          {/* The body can be scrolled down to the keypad, where a banner at its top is hidden. */}
+          {sellingBlock && (
+            <Banner
+              tone="error"
+              title={t(`blocked.${sellingBlock}.title`)}
+              message={t('payment.blocked')}
+            />
+          )}
+          {hasStorageFailed && (
+            <Banner
+              tone="error"
+              title={t('payment.storageFailed')}
+              message={t('payment.storageFailedMessage')}
+            />
+          )}
+          <AppButton
+            label={t('payment.complete')}
+            icon={Check}
+            isLoading={submittedCart !== null}
+            isDisabled={sellingBlock !== null || lines.length === 0 || tenderedCents < totalCents}
+            onPress={() => void submitSale()}
+          />
+        </>
       }
     >
       {/* Without a focused field, the scanner's Enter key would press a focused button. */}
       <ScannerField onScan={refuseScan} />
       <View style={styles.body}>
-        {sellingBlock && (
-          <Banner
-            tone="error"
-            title={t(`blocked.${sellingBlock}.title`)}
-            message={t('payment.blocked')}
-          />
-        )}
-        {hasStorageFailed && (
-          <Banner
-            tone="error"
-            title={t('payment.storageFailed')}
-            message={t('payment.storageFailedMessage')}
-          />
-        )}
         <View style={styles.figures}>
           <HeadlineAmount label={t('payment.total')} amount={formatAmount(totalCents)} />
           <TenderSummary totalCents={totalCents} tenderedCents={tenderedCents} />

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   addItem,
@@ -99,6 +100,15 @@ describe('no-code mode', () => {
     expect(await screen.findByLabelText('1 item, total €3.00')).toBeOnTheScreen();
   });
 
+  it('announces what the keypad typed', async () => {
+    await typeLine('42', '3');
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+      'Price €3.00',
+      { queue: false },
+    );
+  });
+
   it('charges a line that is typed but not added', async () => {
     await typeLine('42', '3');
 
@@ -123,6 +133,20 @@ describe('no-code mode', () => {
     await pressButton('Sell anyway');
 
     expect(await screen.findByLabelText('Remove Vendor 777')).toBeOnTheScreen();
+  });
+
+  it('removes a refusal when an item is added through Find item', async () => {
+    await renderRegister(getServer(), seedCatalog(getServer(), { scanMode: 'none' }).bazaar);
+    await pressButton('Type code');
+    await pressKeys('42/99');
+    await pressButton('Add to cart');
+    await screen.findByText(/Not added/);
+
+    await pressButton('Find item');
+    await pressButton(/Rain jacket/);
+
+    await screen.findByLabelText('1 item, total €4.50');
+    expect(screen.queryByText(/Not added/)).toBeNull();
   });
 });
 

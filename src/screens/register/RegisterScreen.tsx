@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -22,6 +22,7 @@ import { useCartInput } from './useCartInput';
 
 export function RegisterScreen(): ReactElement {
   const { t } = useTranslation(['register', 'common', 'settings']);
+  const navigation = useNavigation();
   const styles = useStyles();
   const { registerName, sellingBlock } = useRegister();
   const { updateSettings } = useSettings();
@@ -31,11 +32,18 @@ export function RegisterScreen(): ReactElement {
   const canSell = sellingBlock === null;
   useKeepAwake(useIsFocused() && canSell);
 
+  function openFindItem(): void {
+    cartInput.dismissRefusal();
+    navigation.navigate('FindItem');
+  }
+
   return (
     <TabScreen
       title={t('common:destinations.Register')}
       subtitle={registerName}
-      actions={<HeaderActions reader={reader} onRename={nameSheet.onOpen} />}
+      actions={
+        <HeaderActions reader={reader} onFindItem={openFindItem} onRename={nameSheet.onOpen} />
+      }
       isScrollable={false}
       hasPadding={false}
     >
@@ -46,6 +54,8 @@ export function RegisterScreen(): ReactElement {
           style={styles.notices}
           contentContainerStyle={styles.noticesContent}
         >
+          {/* First, because a small screen shows only the top of the notices. */}
+          <RefusalNotice cartInput={cartInput} />
           <SyncBanner />
           {canSell && <CatalogNotice />}
           {/* A blocked register keeps its scanner field, so that a scan is refused audibly. */}
@@ -57,10 +67,14 @@ export function RegisterScreen(): ReactElement {
             onCode={cartInput.addCode}
             onUnreadableScan={cartInput.refuseUnreadableScan}
           />
-          <RefusalNotice cartInput={cartInput} />
         </ScrollView>
         {canSell ? (
-          <Checkout reader={reader} cartInput={cartInput} onRename={nameSheet.onOpen} />
+          <Checkout
+            reader={reader}
+            cartInput={cartInput}
+            onFindItem={openFindItem}
+            onRename={nameSheet.onOpen}
+          />
         ) : (
           <BlockedState reason={sellingBlock} />
         )}

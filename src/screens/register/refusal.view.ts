@@ -1,5 +1,5 @@
 import { getVendorNumber } from '../../components/scanning/itemCode';
-import { getSoldCaption } from '../../components/scanning/itemText';
+import { getSoldCaption, getUnknownCodeMessage } from '../../components/scanning/itemText';
 import { i18n } from '../../i18n';
 import { MAX_LINE_COUNT } from '../../sync/saleLimits';
 import type { AddItemResult } from '../../sync/types';
@@ -37,10 +37,12 @@ export function getRefusalView(refusal: Refusal, now: number, formatter: Formatt
     case 'unknownCode': {
       const { code, isServerChecked } = refusal;
       const vendorNumber = getVendorNumber(code);
-      const title = t('refusal.unknownCode');
-      return isServerChecked || vendorNumber === 0
-        ? { tone: 'error', title, message: t('typeCode.unknown', { code }) }
-        : { tone: 'error', title, message: t('refusal.unknownOffline', { code }), vendorNumber };
+      return {
+        tone: 'error',
+        title: t('refusal.unknownCode'),
+        message: getUnknownCodeMessage(code, isServerChecked),
+        vendorNumber: isServerChecked || vendorNumber === 0 ? undefined : vendorNumber,
+      };
     }
     case 'unreadable':
       return { tone: 'error', title: t('refusal.unknownCode'), message: t('refusal.unreadable') };

@@ -123,6 +123,28 @@ describe('an item that is newer than the catalog', () => {
     expect(await screen.findByLabelText('Remove Vendor 42')).toBeOnTheScreen();
     expect(screen.getByLabelText('1 item, total €6.00')).toBeOnTheScreen();
   });
+
+  it('keeps the typed price when another item is scanned', async () => {
+    await setOffline(await renderRegister(getServer()), true);
+    scanText('0042019');
+    await pressButton('Enter a price for vendor 42');
+    await pressKeys('6');
+
+    scanText('0042017');
+    await screen.findByText('Rain jacket', { hidden: true });
+    await pressButton('Add to cart');
+
+    expect(await screen.findByLabelText('2 items, total €10.50')).toBeOnTheScreen();
+  });
+
+  it('shows the offline message for its typed code', async () => {
+    await setOffline(await renderRegister(getServer()), true);
+    await pressButton('Type code');
+
+    await pressKeys('42/19');
+
+    expect(await screen.findByText(/0042019 is not saved on this phone/)).toBeOnTheScreen();
+  });
 });
 
 describe('camera scanning', () => {

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { useConfirmation } from '../../context/ConfirmationContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { useCartActions } from '../../hooks/useCartActions';
@@ -12,6 +11,7 @@ import type { AddLineResult } from '../../sync/types';
 import { getLineTitle } from './line.view';
 import type { Refusal } from './refusal.view';
 import type { ManualLine } from './useManualLineForm';
+import { useVendorConfirmation } from './useVendorConfirmation';
 
 export interface CartInput {
   /** `sequence` tells two equal refusals apart, so that each one is announced. */
@@ -28,7 +28,7 @@ export function useCartInput(onLineAdded?: () => void): CartInput {
   const { t } = useTranslation('register');
   const cartActions = useCartActions();
   const playFeedback = useScanFeedback();
-  const requestConfirmation = useConfirmation();
+  const confirmVendor = useVendorConfirmation();
   const { formatAmount } = useFormatter();
   const { errorReporter } = useServices();
   const { showError } = useToast();
@@ -67,14 +67,7 @@ export function useCartInput(onLineAdded?: () => void): CartInput {
     if (result.outcome !== 'unknownVendor') {
       return reportResult(result);
     }
-    const { vendorNumber } = line;
-    const isConfirmed = await requestConfirmation({
-      title: t('unknownVendor.title', { vendorNumber }),
-      message: t('unknownVendor.message', { vendorNumber, amount: formatAmount(line.priceCents) }),
-      confirmLabel: t('unknownVendor.confirm'),
-      cancelLabel: t('unknownVendor.cancel'),
-    });
-    return isConfirmed && addManualLine(line, true);
+    return (await confirmVendor(line)) && addManualLine(line, true);
   }
 
   return {

@@ -18,7 +18,7 @@ import { applyCorrections, type LineCorrections } from './correction.model';
 import { useSaleRecord } from './useSaleRecord';
 
 export function SaleDetailScreen({ route }: StackScreenProps<'SaleDetail'>): ReactElement {
-  // A link to a replacement or an original changes `saleId` on the same screen.
+  // A saved correction changes `saleId` on the same screen.
   return <SaleDetail key={route.params.saleId} saleId={route.params.saleId} />;
 }
 

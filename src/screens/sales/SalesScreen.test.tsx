@@ -90,6 +90,34 @@ describe('another register’s sale, for an organizer', () => {
     expect(actual?.[0]).toMatchObject({ vendorNumber: 9, priceCents: 450, manual: true });
   });
 
+  it('asks for a confirmation of a vendor number that the catalog lacks', async () => {
+    await renderSale();
+    await pressButton(/Rain jacket/);
+    await pressButton('It was another vendor’s');
+    await pressKeys('777');
+
+    await pressButton('Use this vendor');
+
+    expect(await screen.findByText('Sell for vendor 777?')).toBeOnTheScreen();
+  });
+
+  it('keeps unsent corrections while the original sale is open', async () => {
+    await renderSale();
+    await pressButton(/Rain jacket/);
+    await pressButton(/Remove from the sale/);
+    await submitCorrection();
+    await pressButton(/Balance bike/);
+    await pressButton('It was another vendor’s');
+    await pressKeys('42');
+    await pressButton('Use this vendor');
+
+    await pressButton(/Show the original/);
+    await screen.findByText('Rain jacket');
+    await pressButton('Back');
+
+    expect(await screen.findByText('Void and correct')).toBeOnTheScreen();
+  });
+
   it('cannot be voided once a final settlement counts it', async () => {
     await renderSale({ isSettled: true });
 

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderRegister, seedCatalog, sellItem } from '../../../dev/testing/checkout';
 import {
   fillField,
+  findTabBar,
   openDestination,
   pressButton,
   renderApp,
@@ -59,7 +60,7 @@ describe('Settings', () => {
 
     await restartApp(services);
 
-    expect(await screen.findByRole('tab', { name: 'Kasse' })).toBeVisible();
+    expect((await findTabBar()).getByText('Kasse')).toBeVisible();
   });
 
   it('signs out without a confirmation while online and synced', async () => {

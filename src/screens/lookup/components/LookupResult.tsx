@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, QueryContent, SkeletonRows, StaleDataBanner } from '../../../components';
+import { getUnknownCodeMessage } from '../../../components/scanning/itemText';
 import { useItemLookup } from '../../../components/scanning/useItemLookup';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useScanFeedback } from '../../../hooks/useScanFeedback';
@@ -36,12 +37,7 @@ export function LookupResult({ code }: { code: string | null }): ReactElement {
             <ItemCard item={item} />
           </>
         ) : (
-          <UnknownCodeState
-            message={t(
-              isServerChecked ? 'register:typeCode.unknown' : 'register:refusal.unknownOffline',
-              { code },
-            )}
-          />
+          <UnknownCodeState message={getUnknownCodeMessage(code, isServerChecked)} />
         )
       }
     </QueryContent>

@@ -83,8 +83,8 @@ export const CartList = memo(function CartList({ lines, isCompact }: CartListPro
   );
 });
 
-const useStyles = createStylesHook(({ spacing }) => ({
-  list: { flex: 1, marginHorizontal: -spacing.page },
+const useStyles = createStylesHook(({ spacing, sizes }) => ({
+  list: { flex: 1, minHeight: sizes.mainControl, marginHorizontal: -spacing.page },
   content: { paddingHorizontal: spacing.page },
   row: { paddingTop: spacing.sm },
 }));

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { CodeReaderState } from '../../../components/scanning/useCodeReader';
 import { useBazaar } from '../../../hooks/useBazaar';
@@ -16,11 +17,12 @@ import { TotalBar } from './TotalBar';
 interface CheckoutProps {
   reader: CodeReaderState;
   cartInput: CartInput;
+  onFindItem: () => void;
   onRename: () => void;
 }
 
 /** The cart, the inputs of the bazaar's scan mode, and the total. */
-export function Checkout({ reader, cartInput, onRename }: CheckoutProps): ReactElement {
+export function Checkout({ reader, cartInput, onFindItem, onRename }: CheckoutProps): ReactElement {
   const { t } = useTranslation('register');
   const navigation = useNavigation();
   const { scanMode } = useBazaar();
@@ -46,9 +48,15 @@ export function Checkout({ reader, cartInput, onRename }: CheckoutProps): ReactE
         <EmptyCart isCompact={isCompact || cartInput.refusal !== null} onRename={onRename} />
       )}
       {scanMode === 'none' ? (
-        <ManualLineEntry form={form} submitLabel={t('manual.add')} isInline />
+        <ScrollView
+          keyboardShouldPersistTaps="always"
+          alwaysBounceVertical={false}
+          style={styles.keypad}
+        >
+          <ManualLineEntry form={form} submitLabel={t('manual.add')} isInline />
+        </ScrollView>
       ) : (
-        <EntryButtons reader={reader} cartInput={cartInput} />
+        <EntryButtons reader={reader} cartInput={cartInput} onFindItem={onFindItem} />
       )}
       <TotalBar
         lineCount={lines.length}
@@ -59,3 +67,8 @@ export function Checkout({ reader, cartInput, onRename }: CheckoutProps): ReactE
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text on a small screen the keypad scrolls, so that the cart and total stay visible.
+  keypad: { flexGrow: 0 },
+});

@@ -23,7 +23,11 @@ export function EmptyCart({ isCompact, onRename }: EmptyCartProps): ReactElement
     settings.registerName === null ? { label: t('name.title'), onPress: onRename } : undefined;
 
   return (
-    <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
+    <ScrollView
+      keyboardShouldPersistTaps="always"
+      style={styles.container}
+      contentContainerStyle={styles.content}
+    >
       {isCompact ? (
         <>
           <AppText color="secondary" align="center">
@@ -44,5 +48,6 @@ export function EmptyCart({ isCompact, onRename }: EmptyCartProps): ReactElement
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
@@ -18,27 +17,23 @@ import { ManualLineSheet } from './ManualLineSheet';
 interface EntryButtonsProps {
   reader: CodeReaderState;
   cartInput: CartInput;
+  onFindItem: () => void;
 }
 
 /** Memoized, because its parent renders on every scan. */
 export const EntryButtons = memo(function EntryButtons({
   reader,
   cartInput,
+  onFindItem,
 }: EntryButtonsProps): ReactElement {
   const { t } = useTranslation('register');
   const styles = useStyles();
-  const navigation = useNavigation();
   const { scanMode } = useBazaar();
   const manualSheet = useDisclosure();
 
-  function openFindItem(): void {
-    cartInput.dismissRefusal();
-    navigation.navigate('FindItem');
-  }
-
   const actions: Action[] = [
     { label: t('entry.typeCode'), icon: Keyboard, onPress: reader.openTypedCode },
-    { label: t('entry.findItem'), icon: Search, onPress: openFindItem },
+    { label: t('entry.findItem'), icon: Search, onPress: onFindItem },
     { label: t('manual.title'), icon: PenLine, onPress: manualSheet.onOpen },
   ];
 

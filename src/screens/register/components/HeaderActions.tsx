@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Search from 'lucide-react-native/icons/search';
@@ -15,13 +14,13 @@ import { RegisterMenu } from './RegisterMenu';
 
 interface HeaderActionsProps {
   reader: CodeReaderState;
+  onFindItem: () => void;
   onRename: () => void;
 }
 
-export function HeaderActions({ reader, onRename }: HeaderActionsProps): ReactElement {
+export function HeaderActions({ reader, onFindItem, onRename }: HeaderActionsProps): ReactElement {
   const { t } = useTranslation(['register', 'common']);
   const styles = useStyles();
-  const navigation = useNavigation();
   const openTab = useOpenTab();
   const { scanMode } = useBazaar();
   const { sellingBlock } = useRegister();
@@ -48,13 +47,7 @@ export function HeaderActions({ reader, onRename }: HeaderActionsProps): ReactEl
             onPress={reader.openTypedCode}
             style={styles.button}
           />
-          <IconButton
-            icon={Search}
-            label={t('find.title')}
-            onPress={() => {
-              navigation.navigate('FindItem');
-            }}
-          />
+          <IconButton icon={Search} label={t('find.title')} onPress={onFindItem} />
         </>
       )}
       <RegisterMenu

@@ -28,6 +28,8 @@ export function KeypadDisplay({
   style,
 }: KeypadDisplayProps): ReactElement {
   const styles = useStyles();
+  useAnnouncement(isActive && value !== '' ? `${label} ${value}` : undefined);
+
   return (
     <Card
       accessible

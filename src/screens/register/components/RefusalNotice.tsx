@@ -1,10 +1,9 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../../components';
+import { Banner, type Action } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
-import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useRegister } from '../../../hooks/useRegister';
 import { getRefusalView, type Refusal } from '../refusal.view';
@@ -16,44 +15,59 @@ interface RefusalNoticeProps {
 }
 
 /** Says why the last line was not added, until it is dismissed or another line is added. */
-export function RefusalNotice({ cartInput }: RefusalNoticeProps): ReactElement | null {
+export function RefusalNotice({ cartInput }: RefusalNoticeProps): ReactElement {
   const { sellingBlock } = useRegister();
+  // The sheet outlives the banner, which any further scan replaces or removes.
+  const [manualVendorNumber, setManualVendorNumber] = useState<number | null>(null);
   const { refusal } = cartInput;
-  if (!refusal || (refusal.outcome === 'blocked' && refusal.reason !== sellingBlock)) {
-    return null;
-  }
-  return <RefusalBanner key={refusal.sequence} refusal={refusal} cartInput={cartInput} />;
+  const isCurrent =
+    refusal !== null && (refusal.outcome !== 'blocked' || refusal.reason === sellingBlock);
+
+  return (
+    <>
+      {isCurrent && (
+        <RefusalBanner
+          key={refusal.sequence}
+          refusal={refusal}
+          onEnterPrice={setManualVendorNumber}
+          onDismiss={cartInput.dismissRefusal}
+        />
+      )}
+      {manualVendorNumber !== null && (
+        <ManualLineSheet
+          initialLine={{ vendorNumber: manualVendorNumber }}
+          onSubmit={cartInput.addManualLine}
+          onClose={() => {
+            setManualVendorNumber(null);
+          }}
+        />
+      )}
+    </>
+  );
 }
 
-function RefusalBanner({
-  refusal,
-  cartInput,
-}: RefusalNoticeProps & { refusal: Refusal }): ReactElement {
+interface RefusalBannerProps {
+  refusal: Refusal;
+  onEnterPrice: (vendorNumber: number) => void;
+  onDismiss: () => void;
+}
+
+function RefusalBanner({ refusal, onEnterPrice, onDismiss }: RefusalBannerProps): ReactElement {
   const { t } = useTranslation('register');
   const { clock } = useServices();
-  const manualSheet = useDisclosure();
   const { vendorNumber, ...bannerProps } = getRefusalView(refusal, clock.now(), useFormatter());
-  const actions =
+  const actions: Action[] =
     vendorNumber === undefined
       ? []
       : [
           {
             label: t('refusal.sellForVendor', { vendorNumber }),
             icon: PenLine,
-            onPress: manualSheet.onOpen,
+            onPress: (): void => {
+              onEnterPrice(vendorNumber);
+            },
           },
         ];
 
-  return (
-    <>
-      <Banner {...bannerProps} actions={actions} onDismiss={cartInput.dismissRefusal} />
-      {manualSheet.isOpen && (
-        <ManualLineSheet
-          initialLine={{ vendorNumber }}
-          onSubmit={cartInput.addManualLine}
-          onClose={manualSheet.onClose}
-        />
-      )}
-    </>
-  );
+  return <Banner {...bannerProps} actions={actions} onDismiss={onDismiss} />;
 }

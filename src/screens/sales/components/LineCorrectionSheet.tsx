@@ -7,15 +7,21 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup, Sheet } from '../../../components';
+import { getUnknownCodeMessage } from '../../../components/scanning/itemText';
 import { TypeCodeSheet } from '../../../components/scanning/TypeCodeSheet';
+import { useDevice } from '../../../context/DeviceContext';
 import { useToast } from '../../../context/ToastContext';
+import { useBazaarId } from '../../../hooks/useBazaar';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useFindItem } from '../../../hooks/useLocalCatalog';
+import { hasVendor } from '../../../storage/catalogReads';
 import type { CartLine } from '../../../storage/types';
 import { joinCaption } from '../../../utils/text';
 import { ManualLineSheet } from '../../register/components/ManualLineSheet';
 import { PriceSheet } from '../../register/components/PriceSheet';
 import { getLineCaption, getLineTitle } from '../../register/line.view';
+import type { ManualLine } from '../../register/useManualLineForm';
+import { useVendorConfirmation } from '../../register/useVendorConfirmation';
 import { isItemAvailable, type LineCorrections } from '../correction.model';
 
 const editors = [
@@ -44,8 +50,11 @@ export function LineCorrectionSheet({
   onChange,
   onClose,
 }: LineCorrectionSheetProps): ReactElement {
-  const { t } = useTranslation(['sales', 'register']);
+  const { t } = useTranslation('sales');
   const formatter = useFormatter();
+  const { database } = useDevice();
+  const bazaarId = useBazaarId();
+  const confirmVendor = useVendorConfirmation();
   const findItem = useFindItem();
   const { showToast, showError } = useToast();
   const [editor, setEditor] = useState<(typeof editors)[number]['name'] | null>(null);
@@ -59,9 +68,9 @@ export function LineCorrectionSheet({
 
   /** The price stays, because it is what the customer paid. */
   async function replaceItem(code: string): Promise<void> {
-    const { item } = await findItem(code);
+    const { item, isServerChecked } = await findItem(code);
     if (!item) {
-      showToast({ tone: 'error', message: t('register:typeCode.unknown', { code }) });
+      showToast({ tone: 'error', message: getUnknownCodeMessage(code, isServerChecked) });
     } else if (isItemAvailable(item, saleLines, { ...corrections, [line.id]: null })) {
       setCorrection({ ...currentLine, vendorNumber: item.vendorNumber, item });
     } else {
@@ -70,6 +79,18 @@ export function LineCorrectionSheet({
         message: t('correction.itemSold', { title: item.description }),
       });
     }
+  }
+
+  async function replaceVendor(manualLine: ManualLine): Promise<boolean> {
+    // A failed catalog read counts as an unknown vendor.
+    const isKnownVendor = await hasVendor(database, bazaarId, manualLine.vendorNumber).catch(
+      () => false,
+    );
+    const isAccepted = isKnownVendor || (await confirmVendor(manualLine));
+    if (isAccepted) {
+      setCorrection({ ...manualLine, id: line.id, item: null });
+    }
+    return isAccepted;
   }
 
   switch (editor) {
@@ -87,10 +108,7 @@ export function LineCorrectionSheet({
           title={t('correction.vendor')}
           submitLabel={t('correction.useVendor')}
           initialLine={{ priceCents: currentLine.priceCents }}
-          onSubmit={(manualLine) => {
-            setCorrection({ ...manualLine, id: line.id, item: null });
-            return true;
-          }}
+          onSubmit={replaceVendor}
           onClose={onClose}
         />
       );

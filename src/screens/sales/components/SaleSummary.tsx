@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +18,8 @@ export function SaleSummary({ sale }: { sale: SaleRecord }): ReactElement {
 
   function createSaleLink(saleId: string): () => void {
     return () => {
-      navigation.navigate('SaleDetail', { saleId });
+      // `navigate` would reuse this screen and discard its unsent corrections.
+      navigation.dispatch(StackActions.push('SaleDetail', { saleId }));
     };
   }
 
