@@ -11,6 +11,7 @@ import { ToastProvider } from './src/context/ToastContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { AppErrorBoundary } from './src/screens/failure/AppErrorBoundary';
 import { StartupErrorScreen } from './src/screens/failure/StartupErrorScreen';
+import { EntryQueueProvider } from './src/screens/items/EntryQueueContext';
 import type { DeviceServices } from './src/services/types';
 
 export function App({ services }: { services: DeviceServices }): ReactElement {
@@ -27,7 +28,9 @@ export function App({ services }: { services: DeviceServices }): ReactElement {
               <ConfirmationProvider>
                 <InvitationLinkProvider>
                   <AppErrorBoundary>
-                    <RootNavigator />
+                    <EntryQueueProvider>
+                      <RootNavigator />
+                    </EntryQueueProvider>
                   </AppErrorBoundary>
                 </InvitationLinkProvider>
               </ConfirmationProvider>

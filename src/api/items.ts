@@ -62,12 +62,11 @@ export function useAllVendorItems(vendorId: string): UseQueryResult<Item[]> {
 /** Puts one vendor's saved items into the result of `useAllVendorItems`, ahead of its refetch. */
 export function useCacheVendorItems(): (savedItems: Item[]) => void {
   const queryClient = useQueryClient();
-  const bazaarId = useBazaarId();
   return (savedItems) => {
     const savedIds = new Set(savedItems.map(({ id }) => id));
     queryClient.setQueryData<Item[]>(
-      getBazaarQueryKey(bazaarId, 'vendorItems', savedItems[0]?.vendorId),
-      (items = []) => [...items.filter(({ id }) => !savedIds.has(id)), ...savedItems],
+      getBazaarQueryKey(savedItems[0]?.bazaarId, 'vendorItems', savedItems[0]?.vendorId),
+      (items) => items && [...items.filter(({ id }) => !savedIds.has(id)), ...savedItems],
     );
   };
 }
@@ -94,11 +93,15 @@ export function useItem(id: string): UseQueryResult<Item> {
   });
 }
 
-export function useCreateItems(): UseMutationResult<Item[], Error, ItemCreate[]> {
+export function useCreateItems(): UseMutationResult<
+  Item[],
+  Error,
+  { bazaarId: string; items: ItemCreate[] }
+> {
   const client = useApiClient();
-  const path = { bazaarId: useBazaarId() };
   return useMutation({
-    mutationFn: async (items) => (await createItems({ client, path, body: { items } })).data.data,
+    mutationFn: async ({ bazaarId, items }) =>
+      (await createItems({ client, path: { bazaarId }, body: { items } })).data.data,
     onSuccess: useCacheVendorItems(),
   });
 }

@@ -65,7 +65,14 @@ export function useCreateVendor(): UseMutationResult<Vendor, Error, VendorCreate
   const client = useApiClient();
   const path = { bazaarId: useBazaarId() };
   return useMutation({
-    mutationFn: async (body) => (await createVendor({ client, path, body })).data,
+    mutationFn: async ({ id, number, ...fields }) => {
+      const response = await createVendor({ client, path, body: { id, number, ...fields } });
+      if (response.status === 201) {
+        return response.data;
+      }
+      // An attempt whose response was lost created the vendor, and the form may have changed since.
+      return (await updateVendor({ client, path: { ...path, id }, body: fields })).data;
+    },
     onSuccess: useCacheVendor(),
   });
 }

@@ -1,6 +1,6 @@
 import { isServerUnreachable } from '../api/apiError';
 import type { ItemCounts } from '../api/generated';
-import { useItemCounts, useItemList, type ItemListFilter } from '../api/items';
+import { useAllVendorItems, useItemCounts, useItemList, type ItemListFilter } from '../api/items';
 import { useVendor, useVendorList } from '../api/vendors';
 import type { ItemSummary, VendorDetails, VendorSummary } from '../types/catalog';
 import type { QueryStatus } from '../types/queryStatus';
@@ -54,6 +54,20 @@ export function useCatalogItems(filter: ItemListFilter): CatalogQuery<ItemSummar
   const { hasNextPage, fetchNextPage } = isLocal ? localQuery : serverQuery;
   const data = isLocal ? localQuery.data : serverQuery.data?.data;
   return { data, error, refetch, hasNextPage, fetchNextPage };
+}
+
+/** Lists all items of one vendor newest first, or the device's copy of them in code order. */
+export function useCatalogVendorItems(vendorId: string): CatalogQuery<ItemSummary[]> {
+  const { data, error, refetch } = useAllVendorItems(vendorId);
+  const isLocal = useShouldReadLocally(error) && data === undefined;
+  const localQuery = useLocalItems({ vendorId }, { enabled: isLocal });
+
+  if (isLocal) {
+    const { hasNextPage, fetchNextPage } = localQuery;
+    return { data: localQuery.data, error, refetch, hasNextPage, fetchNextPage };
+  }
+  const items = data && [...data].sort((first, second) => second.itemNo - first.itemNo);
+  return { data: items, error, refetch };
 }
 
 /** Counts the items of one vendor, or of all if `vendorId` is `undefined`. */

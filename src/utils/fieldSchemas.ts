@@ -87,11 +87,14 @@ export function getAmountErrorMessage(
   }
 }
 
+/** `savedText` is valid even outside `limits`, which can have changed since it was saved. */
 export function createAmountSchema(
-  options: FieldOptions & { limits: AmountLimits; formatter: Formatter },
+  options: FieldOptions & { limits: AmountLimits; formatter: Formatter; savedText?: string },
 ): StringSchema<string> {
   return createFieldSchema(options, (text) =>
-    getAmountErrorMessage(text, options.limits, options.formatter),
+    text === options.savedText
+      ? undefined
+      : getAmountErrorMessage(text, options.limits, options.formatter),
   );
 }
 

@@ -2,7 +2,9 @@ import { createInvitationLink, parseInvitationLink } from './invitationLink';
 
 describe('parseInvitationLink', () => {
   it('reads the code of a link that the app created', () => {
-    expect(parseInvitationLink(createInvitationLink('K7QD-92MX'))).toBe('K7QD-92MX');
+    expect(parseInvitationLink(createInvitationLink('https://tagtill.example', 'K7QD-92MX'))).toBe(
+      'K7QD-92MX',
+    );
   });
 
   it('ignores a parameter that a mail client appends', () => {

@@ -1,7 +1,8 @@
 const invitationLinkPattern = /\/join\/?[?#]code=([\w-]{1,100})(?:[&#]|$)/;
 
-export function createInvitationLink(code: string): string {
-  return `tagtill://join?code=${code}`;
+/** Links to the server's join page, which also opens on a phone without the app. */
+export function createInvitationLink(apiUrl: string, code: string): string {
+  return `${apiUrl}/join?code=${code}`;
 }
 
 /** Returns the code of an invitation link, or `null` for any other text. */

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { AppInput, type AppInputProps } from '../common/AppInput';
 import { FieldFrame, type FieldProps } from './FieldFrame';
@@ -32,10 +33,15 @@ export function TextField<Values extends FieldValues>({
   onNext,
   ...inputProps
 }: TextFieldProps<Values>): ReactElement {
+  const { t } = useTranslation();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  const enterKeyHint = onNext ? 'next' : inputProps.enterKeyHint;
+  // React Native labels the button above an iOS number pad in English only.
+  const enterKeyLabel =
+    enterKeyHint === 'next' || enterKeyHint === 'done' ? t(`actions.${enterKeyHint}`) : undefined;
 
   return (
     <FieldFrame label={label} hint={hint} isOptional={isOptional} errorMessage={error?.message}>
@@ -49,7 +55,9 @@ export function TextField<Values extends FieldValues>({
         hasError={error !== undefined}
         autoComplete="off"
         {...inputPresets[kind]}
-        {...(onNext && { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
+        enterKeyHint={enterKeyHint}
+        inputAccessoryViewButtonLabel={enterKeyLabel}
+        {...(onNext && { submitBehavior: 'submit', onSubmitEditing: onNext })}
         {...inputProps}
       />
     </FieldFrame>

@@ -9,6 +9,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { NextBazaarBanner } from '../bazaars/components/NextBazaarBanner';
 import { ConflictBanner } from '../conflicts/components/ConflictBanner';
+import { UnsavedItemsBanner } from '../items/components/UnsavedItemsBanner';
 import { SyncBanner } from '../register/components/SyncBanner';
 import { RegisterSummaryList } from '../registers/components/RegisterSummaryList';
 import { BazaarChip } from './components/BazaarChip';
@@ -44,6 +45,7 @@ export function DashboardScreen(): ReactElement {
     >
       {summary && <StaleDataBanner query={query} />}
       {unsyncedCount > 0 && <SyncBanner />}
+      <UnsavedItemsBanner />
       <NextBazaarBanner />
       {isOrganizer && summary && <ConflictBanner conflictCount={summary.conflictCount} />}
       {isOrganizer && hasClosed && <ClosingSteps status={status} />}

@@ -27,7 +27,7 @@ export function ItemFormScreen({ route }: StackScreenProps<'ItemForm'>): ReactEl
 }
 
 function ItemForm({ item }: { item: Item }): ReactElement {
-  const { t } = useTranslation('items');
+  const { t } = useTranslation(['items', 'common']);
   const navigation = useNavigation();
   const { priceStepCents, useLabels } = useBazaar();
   const formatter = useFormatter();
@@ -51,7 +51,7 @@ function ItemForm({ item }: { item: Item }): ReactElement {
   }
 
   const form = useAppForm({
-    schema: createItemSchema(priceStepCents, formatter),
+    schema: createItemSchema(priceStepCents, formatter, defaultValues.price),
     defaultValues,
     onSubmit: (values) =>
       updateItem.mutateAsync(
@@ -68,7 +68,7 @@ function ItemForm({ item }: { item: Item }): ReactElement {
       form={form}
     >
       <FormSection icon={Tag} title={t('form.section', { code: item.code })}>
-        <ItemFormFields form={form} />
+        <ItemFormFields form={form} submitLabel={t('common:actions.save')} />
         {hasLabel && (
           <AppText variant="caption" color="secondary">
             {t('form.labelHint')}

@@ -23,6 +23,11 @@ export function canEditItems(bazaar: BazaarAccess): boolean {
   return hasIntakeRole(bazaar) && isIntakeOpen(bazaar);
 }
 
+/** In a settled bazaar the link shows the vendor's payout, which only an organizer may see. */
+export function canShareVendorLink(bazaar: BazaarAccess): boolean {
+  return bazaar.status === 'settled' ? bazaar.role === 'organizer' : hasIntakeRole(bazaar);
+}
+
 export function getItemActionNames(
   { status }: Pick<Item, 'status'>,
   bazaar: BazaarAccess & Pick<Bazaar, 'useLabels'>,

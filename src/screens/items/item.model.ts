@@ -16,12 +16,13 @@ export type ItemFields = Required<ItemUpdate>;
 export function createItemSchema(
   priceStepCents: number,
   formatter: Formatter,
+  savedPrice?: string,
 ): ObjectSchema<ItemFormValues> {
   const limits = getPriceLimits(priceStepCents);
   return object({
     description: createTextSchema({ isRequired: true, maxLength: 60 }),
     size: createTextSchema({ maxLength: 20 }),
-    price: createAmountSchema({ isRequired: true, limits, formatter }),
+    price: createAmountSchema({ isRequired: true, limits, formatter, savedText: savedPrice }),
   });
 }
 

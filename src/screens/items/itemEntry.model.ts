@@ -14,9 +14,12 @@ export interface ItemEntryValues extends ItemFormValues {
 /** One line of input: identical items, whose ids make a repeated upload add nothing. */
 export interface ItemEntry extends ItemFields {
   id: string;
+  bazaarId: string;
   vendorId: string;
   vendorNumber: number;
   itemIds: string[];
+  /** An upload has started, so the server may have the items even without a response. */
+  isSent: boolean;
 }
 
 export const EMPTY_ENTRY_VALUES: ItemEntryValues = {
@@ -37,13 +40,16 @@ export function addQuantityField(
 export function createEntry(
   values: ItemEntryValues,
   vendor: Pick<Vendor, 'id' | 'number'>,
+  bazaarId: string,
 ): ItemEntry {
   return {
     ...buildItemFields(values),
     id: createUuid(),
+    bazaarId,
     vendorId: vendor.id,
     vendorNumber: vendor.number,
     itemIds: Array.from({ length: Number(values.quantity) }, () => createUuid()),
+    isSent: false,
   };
 }
 

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { renderDestination, seedIntake } from '../../../dev/testing/intake';
-import { pressButton, setUpMemoryServer } from '../../../dev/testing/renderApp';
+import { openDestination, pressButton, setUpMemoryServer } from '../../../dev/testing/renderApp';
 
 const getServer = setUpMemoryServer();
 const GENERATE_ROUTE = 'POST /bazaars/:bazaarId/labels';
@@ -100,6 +101,34 @@ describe('Labels', () => {
       showCutLines: true,
     };
     expect(getRequestBodies()).toMatchObject([expected]);
+  });
+
+  it('resets the start position when another Labels screen changes the layout', async () => {
+    await renderLabels();
+    await pressRadio('4 × 10');
+    await pressButton('Start position: label 1');
+    await pressRadio('Label 30');
+
+    await openDestination('Vendors');
+    await pressButton(/Mira Hoffmann/);
+    await pressButton('Labels');
+    await pressRadio('3 × 8');
+    await pressButton('Back');
+    await pressButton('Back');
+    await openDestination('Labels');
+
+    expect(await screen.findByRole('button', { name: 'Start position: label 1' })).toBeVisible();
+  });
+
+  it('announces a changed printer offset', async () => {
+    await renderLabels();
+    await pressButton(/Printer options/);
+
+    await pressButton('Move left');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringContaining('0.5'),
+    );
   });
 
   it('shows the online-needed notice while the server is unreachable', async () => {

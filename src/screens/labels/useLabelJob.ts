@@ -40,7 +40,8 @@ export function useLabelJob(routeName: LabelRouteName, selection: LabelSelection
   const { layoutId, updatePreferences } = useLabelPreferences();
   const isOnline = useIsOnline();
   const [selectedScope, setSelectedScope] = useState<'new' | 'all'>();
-  const [startIndex, setStartIndex] = useState(0);
+  // Another Labels screen can change the layout, and an index is valid only for its own layout.
+  const [start, setStart] = useState<{ layoutId: string; index: number }>();
   const [printedItemIds, setPrintedItemIds] = useState<string[]>();
 
   const countsQuery = useItemCounts(selection.vendorId);
@@ -48,6 +49,7 @@ export function useLabelJob(routeName: LabelRouteName, selection: LabelSelection
   const { data: counts, refetch: refetchCounts } = countsQuery;
   const layouts = layoutsQuery.data ?? [];
   const layout = findLayout(layouts, layoutId);
+  const startIndex = start && start.layoutId === layout?.id ? start.index : 0;
   const scope = counts && resolveScope(selection, selectedScope, counts);
   const previewQuery = useLabelPreview(
     layout && scope && { ...buildItemSelection(selection, scope), layoutId: layout.id, startIndex },
@@ -84,7 +86,6 @@ export function useLabelJob(routeName: LabelRouteName, selection: LabelSelection
   }
 
   function selectLayout(nextLayoutId: string): void {
-    setStartIndex(0);
     updatePreferences({ layoutId: nextLayoutId });
   }
 
@@ -107,7 +108,9 @@ export function useLabelJob(routeName: LabelRouteName, selection: LabelSelection
     isRepeat: scope === 'chosen' && selection.itemIds === printedItemIds,
     selectScope,
     selectLayout,
-    setStartIndex,
+    setStartIndex: (index) => {
+      setStart({ layoutId: layout.id, index });
+    },
     selectPreviewedItems,
   };
   return { data, error, refetch };

@@ -45,6 +45,20 @@ describe('Vendor link', () => {
 
     expect(screen.queryByRole('button', { name: 'Link' })).toBeNull();
   });
+
+  it('is not offered to a helper in a settled bazaar', async () => {
+    await renderVendorDetail(getServer(), seedPortalBazaar({ role: 'helper', status: 'settled' }));
+
+    expect(screen.queryByRole('button', { name: 'Link' })).toBeNull();
+  });
+
+  it('is replaced by the role message after a 403', async () => {
+    getServer().refuseCalls(`POST ${LINK_PATH}`, 403, 'forbidden');
+
+    await openLinkSheet();
+
+    expect(await screen.findByText('Not available for your role')).toBeVisible();
+  });
 });
 
 describe('Vendor portal', () => {

@@ -52,6 +52,16 @@ test("a report's CSV file is for the selected day", async () => {
   expect(getServer().getRequests(EXPORT_ROUTE)[0].query).toEqual({ date: '2027-03-14' });
 });
 
+test("the previous day's figures are hidden while the selected day loads", async () => {
+  await openReports({ saleDates: ['2027-03-13', '2027-03-14'] });
+  await screen.findByText('1.5 items per sale');
+  getServer().delayCalls(REPORTS_ROUTE, new Promise(() => undefined));
+
+  fireEvent.press(screen.getByRole('radio', { name: /14/ }));
+
+  expect(screen.queryByText('1.5 items per sale')).toBeNull();
+});
+
 test('an unreachable server gives the online-needed notice', async () => {
   getServer().dropRequests(REPORTS_ROUTE);
 

@@ -39,18 +39,24 @@ export function ReportsScreen(): ReactElement {
     );
   }
 
+  // Placeholder data belongs to the previous day, and only keeps the day selector in place.
+  const dayReports = query.isPlaceholderData ? undefined : query.data;
   const subtitle =
-    query.data &&
+    dayReports &&
     joinCaption(
-      t('common:counts.sales', { count: query.data.saleCount }),
-      formatAmount(query.data.revenueCents),
+      t('common:counts.sales', { count: dayReports.saleCount }),
+      formatAmount(dayReports.revenueCents),
     );
   const dayOptions = (query.data?.saleDates ?? [])
     .map((saleDate) => ({ value: saleDate, label: formatSaleDate(saleDate, locale) }))
     .reverse();
 
   return (
-    <TabScreen title={title} subtitle={query.isPending ? null : subtitle} onRefresh={query.refetch}>
+    <TabScreen
+      title={title}
+      subtitle={query.isPending || query.isPlaceholderData ? null : subtitle}
+      onRefresh={query.refetch}
+    >
       {(dayOptions.length > 1 || date !== undefined) && (
         <FilterChips
           label={t('day')}
@@ -60,7 +66,10 @@ export function ReportsScreen(): ReactElement {
         />
       )}
       {query.data && <StaleDataBanner query={query} />}
-      <QueryContent query={query} skeleton={<ReportsSkeleton />}>
+      <QueryContent
+        query={{ data: dayReports, error: query.error, refetch: query.refetch }}
+        skeleton={<ReportsSkeleton />}
+      >
         {(reports) =>
           reports.saleCount === 0 ? (
             <EmptyState icon={ChartColumn} title={t('empty.title')} message={t('empty.message')} />

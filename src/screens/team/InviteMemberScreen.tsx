@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { object, string } from 'yup';
 
-import type { Membership, Role } from '../../api/generated';
+import type { Membership, MembershipCreate, Role } from '../../api/generated';
 import { useInviteMember } from '../../api/team';
 import {
   AppButton,
@@ -71,10 +71,20 @@ function InvitationForm({
   const { t } = useTranslation('team');
   const bazaar = useBazaar();
   const inviteMutation = useInviteMember();
+  const [idsByInvitation] = useState(() => new Map<string, string>());
+
+  /** Repeats the `id` for the same values, so that a submit after a lost response is a retry. */
+  function sendInvitation(values: Omit<MembershipCreate, 'id'>): Promise<Membership> {
+    const key = `${values.role} ${values.invitedEmail.toLowerCase()}`;
+    const id = idsByInvitation.get(key) ?? createUuid();
+    idsByInvitation.set(key, id);
+    return inviteMutation.mutateAsync({ id, ...values });
+  }
+
   const form = useAppForm({
     schema,
     defaultValues: { invitedEmail: '', role: 'cashier' },
-    onSubmit: (values) => inviteMutation.mutateAsync({ id: createUuid(), ...values }),
+    onSubmit: sendInvitation,
     onSuccess: onInvited,
     errorFields: { membership_duplicate: 'invitedEmail' },
   });

@@ -8,6 +8,8 @@ import {
   setUpMemoryServer,
 } from '../../../dev/testing/renderApp';
 
+const INVITE_ROUTE = 'POST /bazaars/:bazaarId/memberships';
+
 const getServer = setUpMemoryServer();
 
 async function inviteHelper() {
@@ -18,11 +20,13 @@ async function inviteHelper() {
 }
 
 describe('Team', () => {
+  let services;
+
   beforeEach(async () => {
     const bazaar = getServer().seedBazaar();
     const cashier = getServer().seedUser({ displayName: 'Ben Okafor' }).user;
     getServer().setRole(bazaar.id, 'cashier', cashier);
-    await renderApp(getServer(), { bazaar });
+    ({ services } = await renderApp(getServer(), { bazaar }));
     await openDestination('Team');
   });
 
@@ -39,8 +43,29 @@ describe('Team', () => {
     expect(await screen.findByLabelText('QR code of the invitation')).toBeVisible();
   });
 
+  it("shares a link to the server's join page", async () => {
+    await inviteHelper();
+
+    await pressButton('Share invitation');
+
+    const expected = expect.stringContaining(`${getServer().url}/join?code=`);
+    expect(services.sharing.shareText).toHaveBeenCalledWith(expected);
+  });
+
+  it('repeats a failed invitation with the same id', async () => {
+    getServer().refuseCalls(INVITE_ROUTE, 429, 'rate_limited');
+    await inviteHelper();
+    await screen.findByText(/Too many attempts/);
+
+    await pressButton('Send invitation');
+
+    await waitFor(() => expect(getServer().getRequests(INVITE_ROUTE)).toHaveLength(2));
+    const [expected, actual] = getServer().getRequests(INVITE_ROUTE);
+    expect(actual.body).toEqual(expected.body);
+  });
+
   it('shows the membership_duplicate error', async () => {
-    getServer().refuseCalls('POST /bazaars/:bazaarId/memberships', 409, 'membership_duplicate');
+    getServer().refuseCalls(INVITE_ROUTE, 409, 'membership_duplicate');
 
     await inviteHelper();
 

@@ -95,6 +95,36 @@ describe('Vendor form', () => {
     expect(await screen.findByHintText('This vendor number is taken.')).toHaveDisplayValue('42');
   });
 
+  it('moves from the payout note to the vendor number on the return key', async () => {
+    await openNewVendorForm();
+
+    expect(screen.getByLabelText('Payout note')).toHaveProp('enterKeyHint', 'next');
+  });
+
+  describe('after a lost response', () => {
+    beforeEach(async () => {
+      getServer().dropResponses(CREATE_ROUTE);
+      await openNewVendorForm();
+      await pressButton('Save');
+      await screen.findByText(/The server cannot be reached/);
+      getServer().clearFaults();
+    });
+
+    it('saves a corrected name', async () => {
+      await fillField('Name', 'Jonas Webber');
+      await pressButton('Save');
+
+      expect(await screen.findByRole('heading', { name: 'Jonas Webber' })).toBeVisible();
+    });
+
+    it('warns that a corrected number is not saved', async () => {
+      await fillField('Vendor number', '7');
+      await pressButton('Save');
+
+      expect(await screen.findByText(/already saved with number 1/)).toBeOnTheScreen();
+    });
+  });
+
   it('saves only the fields that changed', async () => {
     const { bazaar } = seedIntake(getServer(), {}, { phone: '0171 234' });
     await renderVendorDetail(getServer(), bazaar);

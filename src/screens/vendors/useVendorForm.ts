@@ -1,9 +1,11 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
 import type { Vendor } from '../../api/generated';
 import { useCreateVendor, useUpdateVendor } from '../../api/vendors';
 import { useAppForm, type AppForm } from '../../components';
+import { useToast } from '../../context/ToastContext';
 import { useBazaar } from '../../hooks/useBazaar';
 import { useFormatter } from '../../hooks/useFormatter';
 import { getChangedFields } from '../../utils/changedFields';
@@ -19,6 +21,8 @@ export function useVendorForm(
   vendor: Vendor | undefined,
   onSuccess: (savedVendor: Vendor) => void,
 ): AppForm<VendorFormValues> {
+  const { t } = useTranslation('vendors');
+  const { showToast } = useToast();
   const { role } = useBazaar();
   const formatter = useFormatter();
   const [id] = useState(() => vendor?.id ?? createUuid());
@@ -26,7 +30,7 @@ export function useVendorForm(
   const createVendor = useCreateVendor();
   const updateVendor = useUpdateVendor(id);
 
-  function saveVendor(values: VendorFormValues): Promise<Vendor> {
+  async function saveVendor(values: VendorFormValues): Promise<Vendor> {
     const fields = buildVendorFields(values, role);
     if (vendor) {
       return updateVendor.mutateAsync(
@@ -34,7 +38,14 @@ export function useVendorForm(
       );
     }
     const number = values.number === '' ? undefined : Number(values.number);
-    return createVendor.mutateAsync({ id, number, ...fields });
+    const createdVendor = await createVendor.mutateAsync({ id, number, ...fields });
+    if (number !== undefined && number !== createdVendor.number) {
+      showToast({
+        tone: 'warning',
+        message: t('form.numberKept', { number: createdVendor.number }),
+      });
+    }
+    return createdVendor;
   }
 
   return useAppForm({

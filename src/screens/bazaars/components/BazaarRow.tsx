@@ -15,7 +15,7 @@ interface BazaarRowProps {
 }
 
 export function BazaarRow({ bazaar, onReselect }: BazaarRowProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'bazaars']);
   const { selectedBazaar, selectBazaar } = useBazaarSelection();
   const { formatDate } = useFormatterFor(bazaar);
   const isSelected = selectedBazaar?.id === bazaar.id;
@@ -24,7 +24,11 @@ export function BazaarRow({ bazaar, onReselect }: BazaarRowProps): ReactElement 
     <Row
       icon={bazaarTypeIcons[bazaar.type]}
       title={bazaar.name}
-      caption={joinCaption(formatDate(bazaar.startsAt), t(`roles.${bazaar.role}`))}
+      caption={joinCaption(
+        formatDate(bazaar.startsAt),
+        t(`roles.${bazaar.role}`),
+        isSelected && t('bazaars:list.current'),
+      )}
       badge={<StatusBadge status={bazaar.status} />}
       isHighlighted={isSelected}
       onPress={() => {

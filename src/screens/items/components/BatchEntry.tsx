@@ -4,13 +4,14 @@ import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useAllVendorItems } from '../../../api/items';
 import { AppButton, Banner, ListScreen, useAppForm, useDiscardPrompt } from '../../../components';
 import { useBazaar } from '../../../hooks/useBazaar';
+import { useCatalogVendorItems } from '../../../hooks/useCatalog';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { VendorSummary } from '../../../types/catalog';
 import { countActiveItems } from '../../../utils/itemCounts';
 import { formatVendorCaption } from '../../vendors/vendor.view';
+import { useBazaarEntryQueue } from '../EntryQueueContext';
 import { createItemSchema, getItemFormValues } from '../item.model';
 import {
   addQuantityField,
@@ -20,7 +21,6 @@ import {
   omitSavedEntries,
   type ItemEntry,
 } from '../itemEntry.model';
-import { useEntryQueue } from '../useEntryQueue';
 import { useItemSheet } from '../useItemSheet';
 import { EntryFields } from './EntryFields';
 import { EntryFooter } from './EntryFooter';
@@ -30,16 +30,18 @@ import { ItemRow } from './ItemRow';
 export function BatchEntry({ vendor }: { vendor: VendorSummary }): ReactElement {
   const { t } = useTranslation(['items', 'common']);
   const navigation = useNavigation();
-  const { priceStepCents, maxItemsPerVendor } = useBazaar();
+  const { id: bazaarId, priceStepCents, maxItemsPerVendor } = useBazaar();
   const formatter = useFormatter();
-  const queue = useEntryQueue();
-  const query = useAllVendorItems(vendor.id);
+  const queue = useBazaarEntryQueue();
+  const query = useCatalogVendorItems(vendor.id);
 
-  const items = [...(query.data ?? [])].sort((first, second) => second.itemNo - first.itemNo);
+  const items = query.data ?? [];
   const entries = omitSavedEntries(queue.entries, items).reverse();
+  const hasWaitingEntries = queue.isPaused && entries.length > 0;
   const savedCount =
-    query.data?.filter(({ status }) => status !== 'withdrawn').length ??
-    countActiveItems(vendor.itemCounts);
+    query.data && !query.hasNextPage
+      ? items.filter(({ status }) => status !== 'withdrawn').length
+      : countActiveItems(vendor.itemCounts);
   const itemCount =
     savedCount + countEntryItems(entries.filter(({ vendorId }) => vendorId === vendor.id));
   const remainingCount = (maxItemsPerVendor ?? Infinity) - itemCount;
@@ -48,7 +50,7 @@ export function BatchEntry({ vendor }: { vendor: VendorSummary }): ReactElement 
   const form = useAppForm({
     schema: addQuantityField(createItemSchema(priceStepCents, formatter), remainingCount),
     defaultValues: EMPTY_ENTRY_VALUES,
-    onSubmit: (values) => Promise.resolve(createEntry(values, vendor)),
+    onSubmit: (values) => Promise.resolve(createEntry(values, vendor, bazaarId)),
     onSuccess: startNextEntry,
   });
   const { isDirty } = useFormState({ control: form.control });
@@ -85,21 +87,21 @@ export function BatchEntry({ vendor }: { vendor: VendorSummary }): ReactElement 
           }}
         />
       }
-      banner={null}
+      banner={hasWaitingEntries ? null : undefined}
       header={
         <>
           <EntryFields form={form} itemCount={itemCount} />
-          {queue.isPaused && entries.length > 0 && (
+          {hasWaitingEntries && (
             <Banner
               tone="warning"
               title={t('entry.unsaved', { count: countEntryItems(entries) })}
               message={t('entry.keptOnDevice')}
-              actions={[{ label: t('common:actions.retry'), onPress: queue.resumeUpload }]}
+              actions={[{ label: t('common:actions.retry'), onPress: queue.retryUpload }]}
             />
           )}
         </>
       }
-      items={query.isPending && entries.length === 0 ? undefined : [...entries, ...items]}
+      items={!query.data && entries.length === 0 ? undefined : [...entries, ...items]}
       query={query}
       renderItem={(row) =>
         'itemIds' in row ? (
@@ -114,7 +116,11 @@ export function BatchEntry({ vendor }: { vendor: VendorSummary }): ReactElement 
         )
       }
       emptyState={{ icon: Tag, title: t('entry.emptyTitle'), message: t('entry.emptyMessage') }}
-      footer={remainingCount > 0 && <EntryFooter queue={queue} onSubmit={form.submitForm} />}
+      footer={
+        remainingCount > 0 && (
+          <EntryFooter queue={queue} vendorId={vendor.id} onSubmit={form.submitForm} />
+        )
+      }
     >
       {itemSheet}
     </ListScreen>

@@ -29,6 +29,7 @@ export function EntryFields({ form, itemCount: count }: EntryFieldsProps): React
     <>
       <ItemFormFields
         form={form}
+        submitLabel={t('entry.submit')}
         autoFocus
         quantityField={
           <TextField
@@ -37,6 +38,7 @@ export function EntryFields({ form, itemCount: count }: EntryFieldsProps): React
             label={t('fields.quantity')}
             kind="integer"
             selectTextOnFocus
+            inputAccessoryViewButtonLabel={t('entry.submit')}
             onNext={form.submitForm}
           />
         }

@@ -8,7 +8,7 @@ import { useToast } from '../../../context/ToastContext';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { getErrorMessage } from '../../../i18n/errorMessage';
 import type { ItemEntry } from '../itemEntry.model';
-import type { EntryQueue } from '../useEntryQueue';
+import type { EntryQueue } from '../useEntryUpload';
 
 interface EntryRowProps {
   entry: ItemEntry;
@@ -25,6 +25,7 @@ export function EntryRow({ entry, queue, hasVendorTile, onEdit }: EntryRowProps)
   const { showToast } = useToast();
   const { description, itemIds } = entry;
   const refusal = queue.refusals[entry.id];
+  const waitingBadge = <Badge label={t('entry.waiting')} tone="warning" />;
   const rowProps = {
     tileText: hasVendorTile ? entry.vendorNumber : undefined,
     title: itemIds.length === 1 ? description : `${String(itemIds.length)} × ${description}`,
@@ -48,15 +49,15 @@ export function EntryRow({ entry, queue, hasVendorTile, onEdit }: EntryRowProps)
   if (refusal === undefined && !queue.isPaused) {
     return <Row {...rowProps} badge={<Badge label={t('entry.saving')} tone="neutral" />} />;
   }
+  // Editing it could create its items twice, and removing it would not delete them.
+  if (refusal === undefined && entry.isSent) {
+    return <Row {...rowProps} badge={waitingBadge} />;
+  }
   return (
     <Row
       {...rowProps}
       badge={
-        refusal === undefined ? (
-          <Badge label={t('entry.waiting')} tone="warning" />
-        ) : (
-          <Badge label={t('entry.refused')} tone="error" />
-        )
+        refusal === undefined ? waitingBadge : <Badge label={t('entry.refused')} tone="error" />
       }
       onPress={onEdit?.bind(null, entry)}
       accessory={

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components';
+import { useBazaarEntryQueue } from '../EntryQueueContext';
 import { countEntryItems } from '../itemEntry.model';
-import { useStoredEntries } from '../useStoredEntries';
 
 /** Navigates to batch entry, which lists the items that are still only on this device. */
 export function UnsavedItemsBanner(): ReactElement | null {
   const { t } = useTranslation('items');
   const navigation = useNavigation();
-  const { entries } = useStoredEntries();
+  const { entries, retryUpload } = useBazaarEntryQueue();
   const isFocused = useIsFocused();
   const vendorId = entries.at(-1)?.vendorId;
 
@@ -24,6 +24,7 @@ export function UnsavedItemsBanner(): ReactElement | null {
       title={t('entry.unsaved', { count: countEntryItems(entries) })}
       message={t('entry.openToSave')}
       onPress={() => {
+        retryUpload();
         navigation.navigate('ItemEntry', { vendorId });
       }}
     />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryContent, SectionHeader, type TabScreen } from '../../../components';
 import { useBazaar } from '../../../hooks/useBazaar';
 import type { LabelRouteName, LabelSelection } from '../../../types/catalogRoutes';
+import { UnsavedItemsBanner } from '../../items/components/UnsavedItemsBanner';
 import { useVendorFilter } from '../../vendors/useVendorFilter';
 import { useLabelJob } from '../useLabelJob';
 import { ItemSelection } from './ItemSelection';
@@ -38,6 +39,7 @@ export function LabelsContent({
       onRefresh={query.refetch}
       footer={query.data && <LabelOutputButtons job={query.data} vendorNumber={vendor?.number} />}
     >
+      <UnsavedItemsBanner />
       <QueryContent query={query} skeleton={<LabelsSkeleton />}>
         {(job) => (
           <>

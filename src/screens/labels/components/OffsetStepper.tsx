@@ -4,7 +4,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { AppText, IconButton } from '../../../components';
 import { createStylesHook } from '../../../theme';
@@ -20,12 +20,16 @@ export function OffsetStepper({ axis }: { axis: OffsetAxis }): ReactElement {
   const styles = useStyles();
   const { [axis]: offsetMm, updatePreferences } = useLabelPreferences();
 
+  function describeOffset(valueMm: number): string {
+    return valueMm === 0 ? t('printer.noOffset') : formatOffset(axis, valueMm);
+  }
+
   return (
     <View style={styles.row}>
-      <View accessible aria-live="polite" style={styles.texts}>
+      <View accessible style={styles.texts}>
         <AppText variant="rowTitle">{t(`printer.${axis}`)}</AppText>
         <AppText variant="caption" color="secondary">
-          {offsetMm === 0 ? t('printer.noOffset') : formatOffset(axis, offsetMm)}
+          {describeOffset(offsetMm)}
         </AppText>
       </View>
       {STEPS_MM.map((stepMm) => {
@@ -38,6 +42,7 @@ export function OffsetStepper({ axis }: { axis: OffsetAxis }): ReactElement {
             isDisabled={Math.abs(offsetMm + stepMm) > MAX_OFFSET_MM}
             onPress={() => {
               updatePreferences({ [axis]: offsetMm + stepMm });
+              AccessibilityInfo.announceForAccessibility(describeOffset(offsetMm + stepMm));
             }}
           />
         );

@@ -7,6 +7,8 @@ import { useConfirmation } from '../../../context/ConfirmationContext';
 import { useToast } from '../../../context/ToastContext';
 import { useAuth } from '../../../hooks/useAuth';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import { useEntryQueue } from '../../items/EntryQueueContext';
+import { countEntryItems } from '../../items/itemEntry.model';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation('settings');
@@ -14,11 +16,14 @@ export function SignOutButton(): ReactElement {
   const requestConfirmation = useConfirmation();
   const { signOut } = useAuth();
   const { isOnline, totalUnsyncedCount } = useSyncStatus();
+  const { entries, refusals } = useEntryQueue();
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   async function confirmSignOut(): Promise<void> {
+    const pendingItemCount = countEntryItems(entries.filter(({ id }) => !(id in refusals)));
     const warnings = [
       totalUnsyncedCount > 0 && t('signOut.unsynced', { count: totalUnsyncedCount }),
+      pendingItemCount > 0 && t('signOut.unsavedItems', { count: pendingItemCount }),
       !isOnline && t('signOut.offline'),
     ].filter(Boolean);
     const isConfirmed =

@@ -77,9 +77,16 @@ export function PayoutListStep({
         </>
       }
       header={
+        // During a search, the header would push the results behind the keyboard.
+        filters.search === undefined && (
+          <>
+            <TotalsCard totals={totals} isDraft={isDraft} />
+            <SettlementBanners list={list} />
+          </>
+        )
+      }
+      toolbar={
         <>
-          <TotalsCard totals={totals} isDraft={isDraft} />
-          <SettlementBanners list={list} />
           <SearchField
             label={t('search')}
             value={filters.search ?? ''}

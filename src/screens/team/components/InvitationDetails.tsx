@@ -13,7 +13,7 @@ import { createInvitationLink } from '../../../utils/invitationLink';
 /** `invitation` is the response that created the code, since no later response holds it. */
 export function InvitationDetails({ invitation }: { invitation: Membership }): ReactElement | null {
   const { t } = useTranslation('team');
-  const { sharing } = useServices();
+  const { network, sharing } = useServices();
   const { showError } = useToast();
   const bazaar = useBazaar();
   const code = invitation.invitationCode;
@@ -21,7 +21,7 @@ export function InvitationDetails({ invitation }: { invitation: Membership }): R
   if (code === undefined) {
     return null;
   }
-  const link = createInvitationLink(code);
+  const link = createInvitationLink(network.apiUrl, code);
   const shareText = t('invitation.shareText', { name: bazaar.name, code, link });
 
   return (

@@ -10,7 +10,7 @@ import { QuickActions } from '../../../components';
 import { useBazaar } from '../../../hooks/useBazaar';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import type { VendorSummary } from '../../../types/catalog';
-import { canEditItems } from '../../items/intakeAccess';
+import { canEditItems, canShareVendorLink } from '../../items/intakeAccess';
 import { VendorLinkSheet } from '../../portal/components/VendorLinkSheet';
 
 export function VendorActions({ vendor }: { vendor: VendorSummary }): ReactElement {
@@ -40,7 +40,7 @@ export function VendorActions({ vendor }: { vendor: VendorSummary }): ReactEleme
       },
     },
     {
-      isAvailable: bazaar.useVendorPortal,
+      isAvailable: bazaar.useVendorPortal && canShareVendorLink(bazaar),
       label: t('detail.link'),
       icon: Link,
       tone: 'purple',

@@ -20,6 +20,11 @@ export function VendorForm({ title, vendor, onSaved }: VendorFormProps): ReactEl
   const bazaar = useBazaar();
   const form = useVendorForm(vendor, onSaved);
   const { control } = form;
+  const lastFieldProps = { enterKeyHint: 'done', onSubmitEditing: form.submitForm } as const;
+
+  function focusNumber(): void {
+    form.setFocus('number');
+  }
 
   // Autofill stays off: it would offer the user's own details, not the vendor's.
   return (
@@ -65,8 +70,7 @@ export function VendorForm({ title, vendor, onSaved }: VendorFormProps): ReactEl
           label={t('fields.payoutNote')}
           placeholder={t('form.payoutNotePlaceholder')}
           isOptional
-          enterKeyHint="done"
-          onSubmitEditing={form.submitForm}
+          {...(vendor ? lastFieldProps : { onNext: focusNumber })}
         />
         {!vendor && (
           <TextField
@@ -77,6 +81,7 @@ export function VendorForm({ title, vendor, onSaved }: VendorFormProps): ReactEl
             hint={t('form.numberHint')}
             kind="integer"
             isOptional
+            {...lastFieldProps}
           />
         )}
       </FormSection>
