@@ -51,7 +51,7 @@ async function killDuringPayment(
 }
 
 /** Returns the sale's id, unless the register stopped selling. */
-async function payUntilStored(
+async function completeSaleWithRetry(
   phone: SimulatedPhone,
   totalCents: number,
 ): Promise<string | undefined> {
@@ -60,7 +60,7 @@ async function payUntilStored(
     case 'completed':
       return result.saleId;
     case 'storageFailed':
-      return payUntilStored(phone, totalCents);
+      return completeSaleWithRetry(phone, totalCents);
     case 'blocked':
       return undefined;
     default:
@@ -89,7 +89,7 @@ export async function sellBasket(
   const totalCents = lines.reduce((sum, line) => sum + line.priceCents, 0);
   const saleId = killPoint
     ? await killDuringPayment(phone, totalCents, killPoint)
-    : await payUntilStored(phone, totalCents);
+    : await completeSaleWithRetry(phone, totalCents);
   if (saleId) {
     cashRecord.set(saleId, lines);
   }

@@ -49,8 +49,8 @@ function createServerFaults({ cluster, random }: SimulationContext): Record<stri
   return {
     killedServer: (isActive) =>
       (isActive ? cluster.killServer : cluster.restartServer)(serverIndex),
-    postgresOutage: cluster.postgresProxy.setCut,
-    redisOutage: cluster.redisProxy.setCut,
+    postgresOutage: cluster.postgresProxy.setDisabled,
+    redisOutage: cluster.redisProxy.setDisabled,
   };
 }
 

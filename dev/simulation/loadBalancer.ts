@@ -1,10 +1,10 @@
-import { once } from 'node:events';
 import { Agent, createServer, request, type IncomingMessage, type ServerResponse } from 'node:http';
 import { connect } from 'node:net';
 import type { Duplex } from 'node:stream';
+import { buffer as readBody } from 'node:stream/consumers';
 
 import type { Random } from '../demo/random';
-import { listenOnLoopback, LOOPBACK_HOST } from '../stack/ports';
+import { closeHttpServer, listenOnLoopback, LOOPBACK_HOST } from '../stack/ports';
 import { countFault, type FaultCounts } from './faultCounts';
 import { replaceSaleIds } from './idempotencyDefect';
 import { joinSockets } from './joinSockets';
@@ -24,16 +24,12 @@ export interface LoadBalancer {
   stop: () => Promise<void>;
 }
 
-async function readBody(message: IncomingMessage): Promise<Buffer> {
-  return Buffer.concat(await message.toArray());
-}
-
 /** Sends each request and WebSocket to a random server, and drops some requests and responses. */
 export async function startLoadBalancer(options: LoadBalancerOptions): Promise<LoadBalancer> {
   const { serverPorts, random, faultCounts, isIdempotencyBroken } = options;
   const agent = new Agent({ keepAlive: true });
 
-  function dropAtRandom(kind: 'droppedRequest' | 'droppedResponse'): void {
+  function injectRandomDrop(kind: 'droppedRequest' | 'droppedResponse'): void {
     if (random.drawInteger(1, 100) <= DROP_PERCENTAGE) {
       countFault(faultCounts, kind);
       throw new Error(kind);
@@ -44,7 +40,7 @@ export async function startLoadBalancer(options: LoadBalancerOptions): Promise<L
     const { method, url: path, headers } = message;
     const body = await readBody(message);
     const defect = isIdempotencyBroken && path === '/sales' ? replaceSaleIds(body) : undefined;
-    dropAtRandom('droppedRequest');
+    injectRandomDrop('droppedRequest');
 
     const serverResponse = await new Promise<IncomingMessage>((resolve, reject) => {
       const target = { host: LOOPBACK_HOST, port: random.drawElement(serverPorts), agent };
@@ -54,7 +50,7 @@ export async function startLoadBalancer(options: LoadBalancerOptions): Promise<L
         .end(defect?.requestBody ?? body);
     });
     const responseBody = await readBody(serverResponse);
-    dropAtRandom('droppedResponse');
+    injectRandomDrop('droppedResponse');
 
     response.writeHead(Number(serverResponse.statusCode), serverResponse.headers);
     response.end(defect?.restoreIds(responseBody) ?? responseBody);
@@ -77,8 +73,7 @@ export async function startLoadBalancer(options: LoadBalancerOptions): Promise<L
     url: `http://${LOOPBACK_HOST}:${await listenOnLoopback(server)}`,
     stop: async (): Promise<void> => {
       agent.destroy();
-      server.close().closeAllConnections();
-      await once(server, 'close');
+      await closeHttpServer(server);
     },
   };
 }

@@ -5,7 +5,7 @@ import type { Basket } from './baskets';
 import { sellBasket, type CashRecord, type KillPoint } from './cashier';
 import { countFault } from './faultCounts';
 import { drawFaultSchedule } from './faultSchedule';
-import { repeatUntilAnswered } from './organizer';
+import { retryRequest } from './organizer';
 import type { SimulatedPhone } from './SimulatedPhone';
 import type { SimulationContext } from './types';
 
@@ -27,7 +27,7 @@ function drawKillPoint({ random, faultCounts }: SimulationContext): KillPoint | 
   return random.drawElement(['beforeWrite', 'afterWrite'] as const);
 }
 
-/** Without this wait, selling would outrun the uploads, and most faults would hit no upload. */
+/** Limits the queue lengths, so that uploads are in flight when a fault starts. */
 async function waitForUploadProgress(phones: SimulatedPhone[]): Promise<void> {
   const maxQueueLengths = phones.map(({ state }) =>
     Math.max(MAX_ONLINE_QUEUE_LENGTH, state.queue.length - UPLOADS_PER_ROUND),
@@ -42,7 +42,7 @@ async function waitForUploadProgress(phones: SimulatedPhone[]): Promise<void> {
   );
 }
 
-/** Takes registers offline with wrong clocks, so that they neither hear of the close nor date it. */
+/** Takes registers offline with clock skew: they miss the close and record a wrong `createdAt`. */
 async function disconnectBeforeClose({
   clock,
   phones,
@@ -97,7 +97,7 @@ export async function runSaleDay(context: SimulationContext, baskets: Basket[]):
 
   const offlinePhones = await disconnectBeforeClose(context);
   await sellUntil(closingBasketCount / 2);
-  await repeatUntilAnswered(() => bazaar.closeSale());
+  await retryRequest(() => bazaar.closeSale());
   await sellUntil(0);
   return { cashRecord, offlinePhones };
 }

@@ -7,8 +7,8 @@ import { LOOPBACK_HOST } from '../stack/ports';
 export interface TcpProxy {
   /** The target's URL, with the proxy's host and port. */
   url: string;
-  /** Cutting closes the open connections, and every new one. */
-  setCut: (isCut: boolean) => void;
+  /** Disabling closes the open connections, and every new one. */
+  setDisabled: (isDisabled: boolean) => void;
   stop: () => void;
 }
 
@@ -22,5 +22,9 @@ export async function startTcpProxy(targetUrl: string, defaultPort: number): Pro
   const child = fork(require.resolve('./tcpProxyProcess'), target, { execArgv: ['--import=tsx'] });
   const [port] = (await once(child, 'message')) as [number];
   url.host = `${LOOPBACK_HOST}:${port}`;
-  return { url: url.href, setCut: (isCut) => child.send(isCut), stop: () => child.kill() };
+  return {
+    url: url.href,
+    setDisabled: (isDisabled) => child.send(isDisabled),
+    stop: () => child.kill(),
+  };
 }

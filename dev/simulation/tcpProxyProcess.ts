@@ -1,4 +1,4 @@
-// The child process of `startTcpProxy`. It sends its port, and receives whether it is cut.
+// The child process of `startTcpProxy`. It sends its port, and receives whether it is disabled.
 import { connect, createServer, type Socket } from 'node:net';
 
 import { listenOnLoopback } from '../stack/ports';
@@ -6,10 +6,10 @@ import { joinSockets } from './joinSockets';
 
 const [host, port] = process.argv.slice(2);
 const sockets = new Set<Socket>();
-let isCut = false;
+let isDisabled = false;
 
 const server = createServer({ noDelay: true }, (socket) => {
-  if (isCut) {
+  if (isDisabled) {
     socket.destroy();
     return;
   }
@@ -18,8 +18,8 @@ const server = createServer({ noDelay: true }, (socket) => {
 });
 
 process.on('message', (message) => {
-  isCut = message === true;
-  for (const socket of isCut ? sockets : []) {
+  isDisabled = message === true;
+  for (const socket of isDisabled ? sockets : []) {
     socket.destroy();
   }
 });

@@ -3,8 +3,9 @@ import { once } from 'node:events';
 import path from 'node:path';
 
 import { CACHE_DIRECTORY } from './paths';
-import { findFreePort, LOOPBACK_HOST, waitUntilReady } from './ports';
+import { findFreePort, LOOPBACK_HOST } from './ports';
 import { runCommand } from './processes';
+import { waitUntilReady } from './readiness';
 
 const EXECUTABLE_PATH = path.join(CACHE_DIRECTORY, 'tagtill-server');
 

@@ -1,5 +1,4 @@
 import express from 'express';
-import { once } from 'node:events';
 import { existsSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import path from 'node:path';
@@ -7,7 +6,7 @@ import path from 'node:path';
 import { runExpoExport } from './expoCli';
 import { hashFiles, listFiles } from './files';
 import { PREVIEW_DIRECTORY } from './paths';
-import { listenOnLoopback, LOOPBACK_HOST } from './ports';
+import { closeHttpServer, listenOnLoopback, LOOPBACK_HOST } from './ports';
 
 /** Only `development` has React's warnings, and only `production` has a release's speed. */
 type BuildMode = 'development' | 'production';
@@ -54,9 +53,6 @@ export async function startPreviewServer(mode: BuildMode): Promise<PreviewServer
   const port = await listenOnLoopback(server);
   return {
     url: `http://${LOOPBACK_HOST}:${port}`,
-    stop: async (): Promise<void> => {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-    },
+    stop: () => closeHttpServer(server),
   };
 }

@@ -7,7 +7,6 @@ import { listenOnLoopback } from './ports';
 
 export interface Mail {
   recipients: string[];
-  replyTo: string | undefined;
   subject: string;
   text: string;
 }
@@ -29,9 +28,9 @@ export async function startSmtpSink(): Promise<SmtpSink> {
     disableReverseLookup: true,
     closeTimeout: 100,
     onData: (stream, session, acknowledgeMail): void => {
-      simpleParser(stream).then(({ replyTo, subject = '', text = '' }) => {
+      simpleParser(stream).then(({ subject = '', text = '' }) => {
         const recipients = session.envelope.rcptTo.map(({ address }) => address);
-        const mail = { recipients, replyTo: replyTo?.value[0]?.address, subject, text };
+        const mail = { recipients, subject, text };
         mails.push(mail);
         events.emit('mail', mail);
         acknowledgeMail();
