@@ -22,6 +22,10 @@ const (
 	defaultPoolSize       = 16
 	defaultConnectTimeout = 5 * time.Second
 
+	// A connection caches a sequential scan of a small table until the next ANALYZE. A new connection
+	// plans for the table's current size, also where autovacuum is off or behind.
+	connectionLifetime = 30 * time.Second
+
 	// idle_in_transaction_session_timeout releases the bazaar lock of an instance that lost its
 	// connection. JIT compilation takes longer than any query here.
 	sessionSettings = `SET lock_timeout = '10s';
@@ -43,6 +47,7 @@ func Open(ctx context.Context, url string) (*DB, error) {
 	if err != nil {
 		return nil, err
 	}
+	config.MaxConnLifetime, config.MaxConnLifetimeJitter = connectionLifetime, connectionLifetime
 	config.AfterConnect = configureConnection
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
