@@ -89,8 +89,6 @@ func queryItems(
 	}
 	after := ItemKey{Sequence: math.MaxInt}
 	assignIfPresent(&after, request.After)
-	// Withdrawn items are rare, so one pass finds them sooner than reading each vendor's items.
-	isWithdrawnFilter := filter.Status != nil && *filter.Status == dbgen.ItemStatusWithdrawn
 
 	switch {
 	case vendor != nil || filter.Code != "":
@@ -102,16 +100,14 @@ func queryItems(
 			BazaarID: bazaar.ID, VendorNumber: vendorNumber, Code: filter.Code, Status: filter.Status, Search: search, SearchCode: searchCode,
 			IsCodeOrder: bazaar.PreSorted, AfterCode: after.Code, BeforeSequence: after.Sequence, RowLimit: request.RowLimit(),
 		})
-	case search != "" || bazaar.PreSorted && isWithdrawnFilter:
+	case search != "":
 		return queries.SearchItems(ctx, dbgen.SearchItemsParams{
 			BazaarID: bazaar.ID, Status: filter.Status, Search: search, SearchCode: searchCode,
 			IsCodeOrder: bazaar.PreSorted, AfterCode: after.Code, BeforeSequence: after.Sequence, RowLimit: request.RowLimit(),
 		})
 	case bazaar.PreSorted:
-		firstVendorNumber, _, _ := ParseCode(after.Code)
 		return queries.ListItemsInCodeOrder(ctx, dbgen.ListItemsInCodeOrderParams{
-			BazaarID: bazaar.ID, Status: filter.Status,
-			FirstVendorNumber: firstVendorNumber, AfterCode: after.Code, RowLimit: request.RowLimit(),
+			BazaarID: bazaar.ID, Status: filter.Status, AfterCode: after.Code, RowLimit: request.RowLimit(),
 		})
 	default:
 		return queries.ListNewestItems(ctx, dbgen.ListNewestItemsParams{

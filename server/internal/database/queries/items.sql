@@ -18,22 +18,25 @@ ORDER BY items.sequence DESC
 LIMIT @row_limit::integer;
 
 -- name: ListItemsInCodeOrder :many
--- The subquery's ORDER BY keeps it from becoming a join, which would sort all items for each page.
-SELECT items.* FROM vendors, LATERAL (
+SELECT items.* FROM unnest(enum_range(NULL::item_status)) AS statuses (value), LATERAL (
   SELECT * FROM items
-  WHERE items.vendor_id = vendors.id AND items.code > @after_code AND items.deleted_at IS NULL
-    AND coalesce(items.status = sqlc.narg(status)::item_status, true)
-  ORDER BY items.item_no
+  WHERE items.bazaar_id = @bazaar_id AND items.status = statuses.value
+    AND items.code > @after_code AND items.deleted_at IS NULL
+  ORDER BY items.code
+  LIMIT @row_limit::integer
 ) AS items
-WHERE vendors.bazaar_id = @bazaar_id AND vendors.number >= @first_vendor_number AND vendors.deleted_at IS NULL
-ORDER BY vendors.number, items.item_no
+WHERE coalesce(statuses.value = sqlc.narg(status)::item_status, true)
+ORDER BY items.code
 LIMIT @row_limit::integer;
 
 -- name: SearchItems :many
 -- Reads the bazaar in table order. Where few items match, that is 3 to 5 times faster than index order.
+-- The first pattern is also tested alone, because LIKE ALL unpacks its array for every row.
 SELECT * FROM items
 WHERE bazaar_id = @bazaar_id AND deleted_at IS NULL
-  AND (search_text LIKE ALL ((SELECT build_search_patterns(@search))::text[]) OR code = @search_code)
+  AND (search_text LIKE (SELECT (build_search_patterns(@search))[1])
+    AND search_text LIKE ALL ((SELECT build_search_patterns(@search))::text[])
+    OR code = @search_code)
   AND coalesce(status = sqlc.narg(status)::item_status, true)
   AND CASE WHEN @is_code_order::boolean THEN code > @after_code ELSE sequence < @before_sequence END
 ORDER BY CASE WHEN @is_code_order::boolean THEN code END, sequence DESC
@@ -57,9 +60,7 @@ SELECT vendor_id, item_no, description, size, price_cents, (deleted_at IS NOT NU
 FROM items WHERE vendor_id = ANY(@vendor_ids::uuid[]);
 
 -- name: CountItemsByStatus :many
-SELECT status, count(*) AS item_count FROM items
-WHERE bazaar_id = @bazaar_id AND deleted_at IS NULL
-GROUP BY status;
+SELECT status, item_count FROM item_counts WHERE bazaar_id = @bazaar_id;
 
 -- name: CountVendorItemsByStatus :many
 SELECT vendor_id, status, count(*) AS item_count FROM items

@@ -29,9 +29,9 @@ SELECT count(*) AS item_count,
 FROM items WHERE bazaar_id = @bazaar_id AND status <> 'withdrawn' AND deleted_at IS NULL;
 
 -- name: GetSummaryCounts :one
-SELECT count(*) AS item_count,
-       count(*) FILTER (WHERE items.status = 'sold') AS sold_count,
-       count(*) FILTER (WHERE items.status = 'registered') AS unlabeled_count,
+SELECT coalesce(sum(item_count), 0)::bigint AS item_count,
+       coalesce(sum(item_count) FILTER (WHERE item_counts.status = 'sold'), 0)::bigint AS sold_count,
+       coalesce(sum(item_count) FILTER (WHERE item_counts.status = 'registered'), 0)::bigint AS unlabeled_count,
        (SELECT count(*) FROM vendors
         WHERE vendors.bazaar_id = @bazaar_id AND vendors.deleted_at IS NULL) AS vendor_count,
        (SELECT count(*) FROM memberships
@@ -40,4 +40,4 @@ SELECT count(*) AS item_count,
         WHERE sales.bazaar_id = @bazaar_id AND conflict_reason IS NOT NULL) AS conflict_count,
        (SELECT coalesce(sum(revenue_cents), 0) FROM registers
         WHERE registers.bazaar_id = @bazaar_id)::bigint AS total_revenue_cents
-FROM items WHERE items.bazaar_id = @bazaar_id AND items.status <> 'withdrawn' AND items.deleted_at IS NULL;
+FROM item_counts WHERE item_counts.bazaar_id = @bazaar_id AND item_counts.status <> 'withdrawn';
