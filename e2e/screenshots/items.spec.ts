@@ -43,7 +43,7 @@ test('batch entry', async ({ createBazaar, openDevice, createSteps, t }) => {
   await enterItem('Shorts', '2');
   await captureState('entry-limit', t('items:entry.limitTitle'));
   await goBack();
-  await captureState('list-unsaved', t('items:entry.openToSave'));
+  await captureState('list-unsaved', t('items:entry.openUnsaved'));
 });
 
 test('full list', async ({ createSample, openDevice, createSteps, t }) => {

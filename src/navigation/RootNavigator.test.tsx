@@ -38,7 +38,7 @@ describe('More sheet', () => {
   it('hides the screen behind it from screen readers', async () => {
     await getMoreLabels({});
 
-    expect(screen.queryByRole('heading', { name: 'Overview' })).toBeNull();
+    expect(screen.queryByRole('heading', { name: 'Dashboard' })).toBeNull();
   });
 
   it.each([
@@ -79,7 +79,7 @@ describe('Screen guard', () => {
 
     await pressButton('Go to overview');
 
-    expect(await screen.findByRole('heading', { name: 'Overview' })).toBeVisible();
+    expect(await screen.findByRole('heading', { name: 'Dashboard' })).toBeVisible();
   });
 
   it('returns to the list of bazaars when the user is removed', async () => {

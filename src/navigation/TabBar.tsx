@@ -80,7 +80,13 @@ const useStyles = createStylesHook(({ colors, tints, spacing, radii, sizes }) =>
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
   indicator: {
     width: sizes.control,
     height: spacing.xxxl,

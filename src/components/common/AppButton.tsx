@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { createStylesHook, useTheme, type ForegroundColor } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -47,6 +48,7 @@ export function AppButton({
 }: AppButtonProps): ReactElement {
   const theme = useTheme();
   const styles = useStyles();
+  const isCompact = useIsCompactWidth();
   const color = labelColors[variant];
 
   return (
@@ -58,7 +60,7 @@ export function AppButton({
       style={[styles.button, styles[size], styles[variant], style]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={theme.colors[color]} />}
-      {!isLoading && icon && (
+      {!isLoading && !isCompact && icon && (
         <Icon icon={icon} color={color} size={size === 'large' ? 'medium' : 'small'} />
       )}
       <AppText
@@ -79,6 +81,7 @@ const useStyles = createStylesHook(({ colors, tints, spacing, radii, sizes }) =>
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    maxWidth: '100%',
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useLongestWordWidth } from '../../hooks/useLongestWordWidth';
 import { createStylesHook } from '../../theme';
 import { AppText } from './AppText';
 
@@ -13,12 +14,14 @@ interface DetailLineProps {
 /** A label and its value on one line of a card, as on a receipt. */
 export function DetailLine({ label, value, isTotal = false }: DetailLineProps): ReactElement {
   const styles = useStyles();
+  const labelVariant = isTotal ? 'section' : 'body';
+  const minLabelWidth = useLongestWordWidth(label, labelVariant);
   return (
     <View accessible style={styles.line}>
       <AppText
-        variant={isTotal ? 'section' : 'body'}
+        variant={labelVariant}
         color={isTotal ? 'text' : 'secondary'}
-        style={styles.label}
+        style={[styles.label, { flexBasis: minLabelWidth }]}
       >
         {label}
       </AppText>
@@ -35,7 +38,8 @@ export function DetailLine({ label, value, isTotal = false }: DetailLineProps): 
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  label: { flex: 1 },
-  value: { maxWidth: '65%', fontVariant: ['tabular-nums'] },
+  // A value that does not fit beside the label wraps below it.
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  label: { flexGrow: 1, flexShrink: 1 },
+  value: { maxWidth: '100%', marginLeft: 'auto', fontVariant: ['tabular-nums'] },
 }));

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { createStylesHook, useTheme, type Tone } from '../../theme';
 import { AppButton, type Action } from './AppButton';
 import { AppText } from './AppText';
@@ -26,12 +27,15 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const theme = useTheme();
   const styles = useStyles();
+  const isCompact = useIsCompactWidth();
 
   return (
     <View style={styles.container}>
-      <View style={[styles.circle, { backgroundColor: theme.tints[tone] }]}>
-        <Icon icon={icon} color={tone} size="huge" />
-      </View>
+      {!isCompact && (
+        <View style={[styles.circle, { backgroundColor: theme.tints[tone] }]}>
+          <Icon icon={icon} color={tone} size="huge" />
+        </View>
+      )}
       <AppText role="heading" variant="section" align="center">
         {title}
       </AppText>

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { createStylesHook, useTheme, type Tone } from '../../theme';
 import type { Action } from './AppButton';
 import { AppText } from './AppText';
@@ -19,7 +20,7 @@ export interface QuickAction extends Action {
 
 interface QuickActionsProps {
   actions: readonly QuickAction[];
-  /** A line holds up to four buttons, and wraps if large text needs the width. */
+  /** A line holds up to four buttons, and becomes a grid if large text needs the width. */
   layout?: 'line' | 'grid';
 }
 
@@ -27,11 +28,12 @@ export function QuickActions({ actions, layout = 'line' }: QuickActionsProps): R
   const { spacing } = useTheme();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
+  const isCompact = useIsCompactWidth();
   const lineWidth = width - 2 * spacing.page + spacing.sm;
   const canFitThreeColumns = lineWidth >= 3 * MIN_GRID_COLUMN_WIDTH * fontScale;
   const columnCount = canFitThreeColumns && actions.length !== 4 ? 3 : 2;
   const widthStyle =
-    layout === 'grid'
+    layout === 'grid' || isCompact
       ? { width: Math.floor(lineWidth / columnCount) - spacing.sm }
       : styles.lineAction;
 

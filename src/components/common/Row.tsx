@@ -3,8 +3,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
 
-import { useFontScale } from '../../hooks/useFontScale';
-import { createStylesHook, useTheme, type Tone } from '../../theme';
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
+import { useLongestWordWidth } from '../../hooks/useLongestWordWidth';
+import { createStylesHook, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IsInRowGroupContext } from './RowGroup';
@@ -30,12 +31,6 @@ interface RowProps extends AccessibilityProps {
   isDisabled?: boolean;
 }
 
-const AVERAGE_LETTER_WIDTH_EM = 0.58;
-
-function getLongestWordLength(text: string): number {
-  return Math.max(...text.split(/[\s-]/).map((word) => word.length));
-}
-
 export function Row({
   title,
   caption,
@@ -53,18 +48,21 @@ export function Row({
   ...accessibilityProps
 }: RowProps): ReactElement {
   const styles = useStyles();
-  const { fontSize } = useTheme().typography.rowTitle;
-  const fontScale = useFontScale();
-  const letterWidth = fontSize * fontScale * AVERAGE_LETTER_WIDTH_EM;
+  const isCompact = useIsCompactWidth();
+  const minTextWidth = Math.max(
+    useLongestWordWidth(title, 'rowTitle'),
+    useLongestWordWidth(caption ?? '', 'caption'),
+  );
   const isInGroup = useContext(IsInRowGroupContext);
-  const hasTile = icon !== undefined || tileText !== undefined;
+  const canFitTile = !isCompact || !accessory;
+  const hasTile = canFitTile && (icon !== undefined || tileText !== undefined);
   const contentStyle = [styles.content, Boolean(accessory) && styles.contentBeforeAccessory];
 
   const content = (
     <>
       {hasTile ? <Tile icon={icon} text={tileText} tone={tone} /> : leading}
       <View style={styles.body}>
-        <View style={[styles.texts, { flexBasis: getLongestWordLength(title) * letterWidth }]}>
+        <View style={[styles.texts, { flexBasis: minTextWidth }]}>
           <AppText variant="rowTitle">{title}</AppText>
           {Boolean(caption) && (
             <AppText variant="caption" color="secondary">
@@ -73,7 +71,7 @@ export function Row({
           )}
         </View>
         {(amount !== undefined || Boolean(badge)) && (
-          <View style={styles.values}>
+          <View style={[styles.values, isCompact && styles.inlineValues]}>
             {amount !== undefined && <AppText variant="amount">{amount}</AppText>}
             {badge}
           </View>
@@ -122,7 +120,7 @@ const useStyles = createStylesHook(({ colors, tints, spacing, radii, sizes }) =>
     padding: spacing.md,
   },
   contentBeforeAccessory: { paddingRight: 0 },
-  // The values wrap below the texts where they would otherwise break a word of the title.
+  // The values wrap below the texts where they would otherwise break a word.
   body: {
     flex: 1,
     flexDirection: 'row',
@@ -133,5 +131,12 @@ const useStyles = createStylesHook(({ colors, tints, spacing, radii, sizes }) =>
   },
   texts: { flexGrow: 1, flexShrink: 1 },
   values: { alignItems: 'flex-end', marginLeft: 'auto' },
+  inlineValues: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    maxWidth: '100%',
+  },
   accessory: { paddingHorizontal: spacing.xs },
 }));

@@ -16,8 +16,8 @@ export function SegmentedChoice<Value extends string | number>({
   isDisabled,
 }: ChoiceProps<Value> & { isDisabled?: boolean }): ReactElement {
   const styles = useStyles();
-  // Segments are equally wide unless a label needs more. The other 10% are for the gaps.
-  const minWidth = `${90 / options.length}%` as const;
+  // Segments are equally wide unless a label needs more, for which it can take the other 28%.
+  const minWidth = `${72 / options.length}%` as const;
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.segments}>

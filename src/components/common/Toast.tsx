@@ -4,6 +4,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { createStylesHook, useTheme } from '../../theme';
 import { AppButton, type Action } from './AppButton';
 import { AppText } from './AppText';
@@ -24,6 +25,7 @@ interface ToastProps extends ToastContent {
 export function Toast({ tone, message, action, onDismiss }: ToastProps): ReactElement {
   const theme = useTheme();
   const styles = useStyles();
+  const isCompact = useIsCompactWidth();
   const insets = useSafeAreaInsets();
   useAnnouncement(message, { isQueued: true });
 
@@ -32,7 +34,7 @@ export function Toast({ tone, message, action, onDismiss }: ToastProps): ReactEl
       <Animated.View entering={FadeInUp.duration(theme.durations.short)} style={styles.animation}>
         <View role="alert" style={styles.toast}>
           <View style={styles.content}>
-            <Tile icon={messageIcons[tone]} tone={tone} />
+            {!isCompact && <Tile icon={messageIcons[tone]} tone={tone} />}
             <AppText variant="label" style={styles.message}>
               {message}
             </AppText>

@@ -3,6 +3,7 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { createStylesHook } from '../../theme';
 import { AccentGradient } from './AccentGradient';
@@ -36,6 +37,7 @@ export function ScreenFrame({
 }: ScreenFrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactWidth();
   const refreshControl = useRefreshControl(onRefresh);
   const scrollProps = useFocusedInputScroll();
   const isAboveTabBar = useContext(TabBarLayoutContext) !== undefined;
@@ -69,7 +71,9 @@ export function ScreenFrame({
         ) : (
           <View style={[styles.fill, hasPadding && styles.padded]}>{children}</View>
         )}
-        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+        {Boolean(footer) && (
+          <View style={[styles.footer, isCompact && styles.footerBorder]}>{footer}</View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
@@ -86,4 +90,6 @@ const useStyles = createStylesHook(({ colors, spacing }) => ({
     paddingBottom: spacing.md,
     paddingHorizontal: spacing.page,
   },
+  // With large text, nearly every screen scrolls under its footer.
+  footerBorder: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

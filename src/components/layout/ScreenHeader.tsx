@@ -26,7 +26,7 @@ export function ScreenHeader({
       {backButton}
       <View style={styles.titles}>
         {backButton ? (
-          <AppText role="heading" variant="section" numberOfLines={2}>
+          <AppText role="heading" variant="section" numberOfLines={3}>
             {title}
           </AppText>
         ) : (
@@ -61,5 +61,5 @@ const useStyles = createStylesHook(({ spacing, typography }) => ({
   },
   titles: { flex: 1 },
   subtitle: { justifyContent: 'center', minHeight: typography.caption.lineHeight },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '65%' },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '70%' },
 }));

@@ -24,7 +24,7 @@ export function CodeInput({
         submitLabel={submitLabel ?? t('common:actions.done')}
         {...handlers}
       />
-      <Columns>
+      <Columns canWrap>
         <AppButton
           label={t('typeCode.title')}
           icon={Keyboard}

@@ -88,6 +88,7 @@ function FocusedField({ onScan }: ScannerFieldProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Android refuses the focus to a view without a size.
-  field: { position: 'absolute', width: 1, height: 1, padding: 0, opacity: 0 },
+  // Android refuses the focus to a view without a size. Taking the focus scrolls the field into
+  // view, so it lies at the end of the register's notices, where a refusal is.
+  field: { position: 'absolute', bottom: 0, width: 1, height: 1, padding: 0, opacity: 0 },
 });

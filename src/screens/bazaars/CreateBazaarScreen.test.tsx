@@ -11,7 +11,7 @@ const getServer = setUpMemoryServer();
 
 async function submitBazaar() {
   await pressButton('Create bazaar');
-  await screen.findByRole('heading', { name: 'Overview' });
+  await screen.findByRole('heading', { name: 'Dashboard' });
   return getServer().records.bazaars;
 }
 

@@ -38,7 +38,7 @@ describe('Edit bazaar', () => {
     await fillField('Label fee', '0,20');
     await pressButton('Save');
 
-    expect(await screen.findByRole('heading', { name: 'Overview' })).toBeVisible();
+    expect(await screen.findByRole('heading', { name: 'Dashboard' })).toBeVisible();
   });
 
   it('deletes a bazaar in setup after a confirmation', async () => {

@@ -22,7 +22,7 @@ describe('StartupErrorScreen', () => {
     services.keyValueStorage.setReadFault(null);
     await pressButton('Try again');
 
-    expect(await screen.findByRole('heading', { name: 'Overview' })).toBeVisible();
+    expect(await screen.findByRole('heading', { name: 'Dashboard' })).toBeVisible();
   });
 });
 

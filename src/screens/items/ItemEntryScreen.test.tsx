@@ -141,7 +141,7 @@ describe('Batch entry', () => {
     await pressButton(/1 item is not saved yet/);
     await pressButton('Discard 1 item');
 
-    await screen.findByRole('heading', { name: 'Overview' });
+    await screen.findByRole('heading', { name: 'Dashboard' });
     expect(screen.queryByText('1 item is not saved yet')).toBeNull();
   });
 

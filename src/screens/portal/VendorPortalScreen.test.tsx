@@ -59,6 +59,14 @@ describe('Vendor link', () => {
 
     expect(await screen.findByText('Not available for your role')).toBeVisible();
   });
+
+  it('can still be revoked after a 403', async () => {
+    getServer().refuseCalls(`POST ${LINK_PATH}`, 403, 'forbidden');
+
+    await openLinkSheet();
+
+    expect(await screen.findByRole('button', { name: 'Revoke link' })).toBeVisible();
+  });
 });
 
 describe('Vendor portal', () => {

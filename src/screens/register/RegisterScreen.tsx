@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -29,6 +29,7 @@ export function RegisterScreen(): ReactElement {
   const reader = useCodeReader();
   const cartInput = useCartInput();
   const nameSheet = useDisclosure();
+  const noticesRef = useRef<ScrollView>(null);
   const canSell = sellingBlock === null;
   useKeepAwake(useIsFocused() && canSell);
 
@@ -49,13 +50,13 @@ export function RegisterScreen(): ReactElement {
     >
       <View style={styles.body}>
         <ScrollView
+          ref={noticesRef}
+          onContentSizeChange={() => noticesRef.current?.scrollToEnd({ animated: false })}
           keyboardShouldPersistTaps="always"
           alwaysBounceVertical={false}
           style={styles.notices}
           contentContainerStyle={styles.noticesContent}
         >
-          {/* First, because a small screen shows only the top of the notices. */}
-          <RefusalNotice cartInput={cartInput} />
           <SyncBanner />
           {canSell && <CatalogNotice />}
           {/* A blocked register keeps its scanner field, so that a scan is refused audibly. */}
@@ -67,6 +68,7 @@ export function RegisterScreen(): ReactElement {
             onCode={cartInput.addCode}
             onUnreadableScan={cartInput.refuseUnreadableScan}
           />
+          <RefusalNotice cartInput={cartInput} />
         </ScrollView>
         {canSell ? (
           <Checkout
@@ -95,7 +97,8 @@ export function RegisterScreen(): ReactElement {
 
 const useStyles = createStylesHook(({ spacing }) => ({
   body: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.page },
-  // On a small screen the notices scroll, so that they never push the total out of view.
+  // On a small screen the notices scroll, so that they never push the total out of view. They
+  // scroll to their end, where the camera and a refusal are.
   notices: { flexGrow: 0, marginTop: -spacing.md },
   // The padding also gives the scanner field's parent a height, which Android needs for the focus.
   noticesContent: { gap: spacing.sm, paddingTop: spacing.sm },

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { AppText, Card, FittedText, SectionHeader } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
 import { createStylesHook } from '../../../theme';
 import { formatRecentTime } from '../../../utils/formatter';
 import { joinCaption } from '../../../utils/text';
@@ -22,6 +23,7 @@ export function SaleChoice({ sales, selectedId, onSelect }: SaleChoiceProps): Re
   const styles = useStyles();
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const isCompact = useIsCompactWidth();
   const { clock } = useServices();
 
   return (
@@ -47,7 +49,7 @@ export function SaleChoice({ sales, selectedId, onSelect }: SaleChoiceProps): Re
             onPress={() => {
               onSelect(sale.id);
             }}
-            style={styles.option}
+            style={[styles.option, isCompact && styles.stackedOption]}
           >
             <AppText variant="rowTitle">{sale.registerName}</AppText>
             <AppText variant="caption" color="secondary">
@@ -70,5 +72,6 @@ export function SaleChoice({ sales, selectedId, onSelect }: SaleChoiceProps): Re
 const useStyles = createStylesHook(({ spacing }) => ({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   option: { flexGrow: 1, flexBasis: '45%', gap: 0, padding: spacing.md },
+  stackedOption: { flexBasis: '100%' },
   total: { marginTop: 'auto', paddingTop: spacing.xs },
 }));

@@ -22,7 +22,7 @@ export function UnsavedItemsBanner(): ReactElement | null {
     <Banner
       tone="warning"
       title={t('entry.unsaved', { count: countEntryItems(entries) })}
-      message={t('entry.openToSave')}
+      message={t('entry.openUnsaved')}
       onPress={() => {
         retryUpload();
         navigation.navigate('ItemEntry', { vendorId });

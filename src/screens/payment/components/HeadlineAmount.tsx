@@ -4,9 +4,6 @@ import { View } from 'react-native';
 import { AppText, FittedText } from '../../../components';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 
-/** The longest text that fits a 360 pt screen at the display size. */
-const MAX_DISPLAY_LENGTH = 11;
-
 /** Renders `amount` as the screen's heading, and announces it with `label`. */
 export function HeadlineAmount({ label, amount }: { label: string; amount: string }): ReactElement {
   const description = `${label} ${amount}`;
@@ -17,10 +14,7 @@ export function HeadlineAmount({ label, amount }: { label: string; amount: strin
       <AppText variant="overline" color="secondary" align="center">
         {label}
       </AppText>
-      <FittedText
-        variant={amount.length > MAX_DISPLAY_LENGTH ? 'figure' : 'display'}
-        align="center"
-      >
+      <FittedText variant="display" align="center">
         {amount}
       </FittedText>
     </View>

@@ -7,9 +7,6 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { createStylesHook, useTheme, type ForegroundColor } from '../../../theme';
 
-/** The longest amount that fits half of a 360 pt screen at the figure size. */
-const MAX_FIGURE_LENGTH = 7;
-
 interface TenderSummaryProps {
   totalCents: number;
   tenderedCents: number;
@@ -26,7 +23,6 @@ export function TenderSummary({ totalCents, tenderedCents }: TenderSummaryProps)
   const received = formatAmount(tenderedCents);
   const balance = formatAmount(hasTender ? Math.abs(tenderedCents - totalCents) : 0);
   const balanceLabel = t(isInsufficient ? 'payment.stillDue' : 'payment.change');
-  const isLong = Math.max(received.length, balance.length) > MAX_FIGURE_LENGTH;
   useAnnouncement(hasTender ? `${received}. ${balanceLabel} ${balance}` : undefined);
 
   function renderFigure(
@@ -45,7 +41,7 @@ export function TenderSummary({ totalCents, tenderedCents }: TenderSummaryProps)
         <FittedText variant="overline" color={color === 'text' ? 'secondary' : color}>
           {label}
         </FittedText>
-        <FittedText variant={isLong ? 'figureSmall' : 'figure'} color={color} style={styles.amount}>
+        <FittedText variant="figure" color={color}>
           {amount}
         </FittedText>
       </Card>
@@ -70,8 +66,7 @@ export function TenderSummary({ totalCents, tenderedCents }: TenderSummaryProps)
   );
 }
 
-const useStyles = createStylesHook(({ colors, tints, spacing, typography }) => ({
-  card: { gap: 0, padding: spacing.md },
+const useStyles = createStylesHook(({ colors, tints, spacing }) => ({
+  card: { flexGrow: 1, gap: 0, padding: spacing.md },
   received: { borderColor: colors.accentFill, backgroundColor: tints.accent },
-  amount: { lineHeight: typography.figure.lineHeight },
 }));

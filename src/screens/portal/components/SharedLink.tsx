@@ -21,7 +21,7 @@ export function SharedLink({ url }: { url: string }): ReactElement {
   return (
     <>
       <QrCode value={url} label={t('link.qrCode')} />
-      <Columns>
+      <Columns canWrap>
         <AppButton
           label={t('link.copy')}
           icon={Copy}

@@ -2,6 +2,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorKind } from '../../../api/apiError';
 import { useCreatePortalLink, useRevokePortalLink } from '../../../api/portal';
 import { AppButton, AppText, ErrorState, Sheet, SkeletonRows } from '../../../components';
 import { useConfirmation } from '../../../context/ConfirmationContext';
@@ -21,6 +22,8 @@ export function VendorLinkSheet({ vendor, onClose }: VendorLinkSheetProps): Reac
   const requestConfirmation = useConfirmation();
   const { mutate: createLink, data: link, error } = useCreatePortalLink(vendor.id);
   const revokeLink = useRevokePortalLink(vendor.id);
+  // A link that shows an earlier payout is refused to a helper, who can still revoke it.
+  const canRevoke = link !== undefined || getErrorKind(error) === 'forbidden';
 
   useEffect(() => {
     createLink();
@@ -54,13 +57,15 @@ export function VendorLinkSheet({ vendor, onClose }: VendorLinkSheetProps): Reac
         <>
           <AppText color="secondary">{t('vendorLink.message')}</AppText>
           <SharedLink url={link.url} />
-          <AppButton
-            label={t('revoke.action')}
-            icon={Unlink}
-            variant="danger"
-            onPress={() => void confirmRevocation().catch(showError)}
-          />
         </>
+      )}
+      {canRevoke && (
+        <AppButton
+          label={t('revoke.action')}
+          icon={Unlink}
+          variant="danger"
+          onPress={() => void confirmRevocation().catch(showError)}
+        />
       )}
     </Sheet>
   );

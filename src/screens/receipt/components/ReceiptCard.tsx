@@ -26,7 +26,7 @@ export function ReceiptCard({ sale }: { sale: SaleRecord }): ReactElement {
   return (
     <Card>
       <View style={styles.header}>
-        <View style={styles.fill}>
+        <View style={styles.titles}>
           <AppText variant="rowTitle">{bazaar.name}</AppText>
           <AppText variant="caption" color="secondary">
             {joinCaption(formatDateTime(sale.createdAt), sale.registerName)}
@@ -64,13 +64,13 @@ export function ReceiptCard({ sale }: { sale: SaleRecord }): ReactElement {
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  fill: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  titles: { flexGrow: 1, flexBasis: '62%' },
   lines: { gap: spacing.sm },
   line: { flexDirection: 'row', gap: spacing.sm },
   // A description that needs more than one line starts below its code.
   item: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  code: { minWidth: '27%', fontVariant: ['tabular-nums'] },
+  code: { minWidth: '28%', fontVariant: ['tabular-nums'] },
   description: { maxWidth: '100%' },
   amount: { fontVariant: ['tabular-nums'] },
 }));

@@ -64,7 +64,7 @@ const useStyles = createStylesHook(({ colors, spacing, radii, sizes }) => ({
     gap: 0,
     minHeight: sizes.mainControl,
     paddingLeft: spacing.md,
-    paddingRight: 0,
+    paddingRight: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },

@@ -7,9 +7,6 @@ import { AppButton, AppText, FittedText } from '../../../components';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { createStylesHook } from '../../../theme';
 
-/** The longest total that fits beside the button on a 360 pt screen at the figure size. */
-const MAX_FIGURE_LENGTH = 10;
-
 interface TotalBarProps {
   lineCount: number;
   totalCents: number;
@@ -39,9 +36,7 @@ export function TotalBar({
         <AppText variant="caption" color="secondary">
           {itemCountText}
         </AppText>
-        <FittedText variant={total.length > MAX_FIGURE_LENGTH ? 'figureSmall' : 'figure'}>
-          {total}
-        </FittedText>
+        <FittedText variant="figure">{total}</FittedText>
       </View>
       <AppButton
         label={t('payCash')}
@@ -70,5 +65,5 @@ const useStyles = createStylesHook(({ colors, spacing, radii }) => ({
     backgroundColor: colors.surface,
   },
   total: { flexShrink: 1, minWidth: '42%' },
-  button: { flexGrow: 1, maxWidth: '60%', paddingHorizontal: spacing.md },
+  button: { flexGrow: 1, maxWidth: '54%', paddingHorizontal: spacing.md },
 }));

@@ -6,9 +6,6 @@ import { RatioBar } from '../../../components/charts/RatioBar';
 import { createStylesHook } from '../../../theme';
 import { ExportButton, type ReportProps } from './ExportButton';
 
-/** The characters that fit half of a 360 pt screen in the `figureSmall` style. */
-const MAX_LARGE_FIGURE_LENGTH = 9;
-
 interface FigureCardProps extends ReportProps {
   figure: string;
   caption: string;
@@ -23,9 +20,7 @@ export function FigureCard({ figure, caption, ratio, ...report }: FigureCardProp
         <FittedText variant="overline" color="secondary">
           {report.title}
         </FittedText>
-        <FittedText variant={figure.length > MAX_LARGE_FIGURE_LENGTH ? 'amount' : 'figureSmall'}>
-          {figure}
-        </FittedText>
+        <FittedText variant="figure">{figure}</FittedText>
         {ratio !== undefined && <RatioBar ratio={ratio} />}
         <AppText variant="caption" color="secondary">
           {caption}

@@ -62,7 +62,7 @@ export function SaleActions({ sale, canVoid, correctedLines }: SaleActionsProps)
     );
   }
   return (
-    <Columns>
+    <Columns canWrap>
       <ShareReceiptButton sale={sale} />
       {canVoid && (
         <AppButton

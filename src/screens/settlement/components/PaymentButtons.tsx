@@ -56,7 +56,7 @@ export function PaymentButtons({ settlement }: { settlement: Settlement }): Reac
   }
   return (
     <>
-      <Columns>
+      <Columns canWrap>
         <AppButton
           variant="secondary"
           label={t('payment.otherAmount')}
