@@ -1,15 +1,19 @@
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 
 import { App } from '../App';
 import { readAppConfig } from '../src/config/appConfig';
 import { createBrowserServices } from './stand-ins/browserServices';
+import { emulatePhoneText } from './stand-ins/browserText';
 import { createPreviewControls } from './stand-ins/previewControls';
 import { PreviewFrame } from './stand-ins/PreviewFrame';
 
-// BottomSheetTextInput calls this function on blur, and react-native-web lacks it.
+// react-native-web lacks these functions, which `useAnnouncement` and `BottomSheetTextInput` call.
+Object.assign(AccessibilityInfo, { announceForAccessibilityWithOptions: () => undefined });
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+emulatePhoneText(Number(localStorage.getItem('preview.fontScale') ?? 1));
 
 // Tests store the URL of their own server, so that one export serves any port.
 const apiUrl = localStorage.getItem('preview.apiUrl') ?? readAppConfig().apiUrl;

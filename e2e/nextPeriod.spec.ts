@@ -1,5 +1,5 @@
 import { getSummary } from '../src/api/generated';
-import { payExact, scanCode } from './support/checkout';
+import { payExactAmount, scanCode } from './support/checkout';
 import { expect, test } from './support/fixtures';
 
 test('a shop starts its next period and sells a carried item by its old label', async ({
@@ -28,7 +28,7 @@ test('a shop starts its next period and sells a carried item by its old label', 
   await cashier.page.getByRole('button', { name: 'Continue in April' }).click();
   await cashier.page.getByRole('button', { name: 'Start selling' }).click();
   await scanCode(cashier.page, jacket.code);
-  await payExact(cashier.page);
+  await payExactAmount(cashier.page);
 
   async function fetchRevenueCents(bazaarId: string) {
     const { data } = await getSummary({ client: march.organizer.client, path: { bazaarId } });

@@ -5,14 +5,14 @@ import {
   getCartTotal,
   getVisibleText,
   openRegister,
-  payExact,
+  payExactAmount,
   pressKeys,
   scanCode,
 } from './support/checkout';
 import { expect, test } from './support/fixtures';
 
 /** Adds 0042017 at 4.50 and 0009001 at 20.00, both labeled, and opens the sale. */
-async function openWithItems(bazaar: BazaarFixture) {
+async function openBazaarWithItems(bazaar: BazaarFixture) {
   const vendor = await bazaar.addVendor({ number: 42 });
   await bazaar.addIdenticalItems(vendor, 16, { description: 'Picture book', priceCents: 100 });
   const jacket = await bazaar.addItem(vendor, { description: 'Rain jacket', priceCents: 450 });
@@ -35,7 +35,7 @@ async function fetchSales(bazaar: BazaarFixture) {
 }
 
 test('a scanned item is sold for cash, with change', async ({ createBazaar, openDevice }) => {
-  const { bazaar, account } = await openWithItems(await createBazaar({ scanMode: 'laser' }));
+  const { bazaar, account } = await openBazaarWithItems(await createBazaar({ scanMode: 'laser' }));
   const { page } = await openRegister(await openDevice({ bazaar, account }));
 
   await scanCode(page, '0042017');
@@ -52,10 +52,10 @@ test('a sold item gives a warning and leaves the cart unchanged', async ({
   createBazaar,
   openDevice,
 }) => {
-  const { bazaar, account } = await openWithItems(await createBazaar({ scanMode: 'laser' }));
+  const { bazaar, account } = await openBazaarWithItems(await createBazaar({ scanMode: 'laser' }));
   const { page } = await openRegister(await openDevice({ bazaar, account }));
   await scanCode(page, '0042017');
-  await payExact(page);
+  await payExactAmount(page);
   await clickButton(page, 'Next customer');
 
   await scanCode(page, '0042017');
@@ -77,7 +77,7 @@ test('a vendor number and a price give a manual sale line', async ({
   await clickButton(page, 'Next');
   await pressKeys(page, '3');
   await clickButton(page, 'Add');
-  await payExact(page);
+  await payExactAmount(page);
 
   const expected = [{ lines: [{ manual: true, vendorId: vendor.id, priceCents: 300 }] }];
   await expect.poll(() => fetchSales(bazaar)).toMatchObject(expected);
@@ -87,13 +87,13 @@ test('an offline sale is unsynced until the device reconnects', async ({
   createBazaar,
   openDevice,
 }) => {
-  const { bazaar, account } = await openWithItems(await createBazaar({ scanMode: 'laser' }));
+  const { bazaar, account } = await openBazaarWithItems(await createBazaar({ scanMode: 'laser' }));
   const device = await openRegister(await openDevice({ bazaar, account }));
   const { page } = device;
   await device.setOffline(true);
 
   await scanCode(page, '0042017');
-  await payExact(page);
+  await payExactAmount(page);
   await expect(getVisibleText(page, '1 unsynced')).toBeVisible();
   await device.setOffline(false);
 
@@ -102,7 +102,7 @@ test('an offline sale is unsynced until the device reconnects', async ({
 });
 
 test('voiding a sale returns its items to labeled', async ({ createBazaar, openDevice }) => {
-  const { bazaar, jacket } = await openWithItems(await createBazaar());
+  const { bazaar, jacket } = await openBazaarWithItems(await createBazaar());
   await bazaar.recordSale([jacket]);
   const { page } = await openDevice({ bazaar });
 
@@ -120,7 +120,7 @@ test('closing the sale locks an online register, which refuses an item', async (
   createBazaar,
   openDevice,
 }) => {
-  const { bazaar, account } = await openWithItems(await createBazaar({ scanMode: 'laser' }));
+  const { bazaar, account } = await openBazaarWithItems(await createBazaar({ scanMode: 'laser' }));
   const { page } = await openRegister(await openDevice({ bazaar, account }));
 
   await bazaar.closeSale();
@@ -134,7 +134,7 @@ test('a denied camera offers manual entry and the settings', async ({
   createBazaar,
   openDevice,
 }) => {
-  const { bazaar, account } = await openWithItems(await createBazaar({ scanMode: 'camera' }));
+  const { bazaar, account } = await openBazaarWithItems(await createBazaar({ scanMode: 'camera' }));
   const device = await openDevice({ bazaar, account });
   await device.setCameraDenied(true);
   const { page } = await openRegister(device);
@@ -151,7 +151,7 @@ test('an item that another register sells is refused with no refresh', async ({
   createBazaar,
   openDevice,
 }) => {
-  const { bazaar, account, jacket } = await openWithItems(
+  const { bazaar, account, jacket } = await openBazaarWithItems(
     await createBazaar({ scanMode: 'laser' }),
   );
   const { page } = await openRegister(await openDevice({ bazaar, account }));
@@ -170,7 +170,7 @@ test('the scanner works with no tap after each interruption', async ({
   createBazaar,
   openDevice,
 }) => {
-  const { bazaar, account } = await openWithItems(await createBazaar({ scanMode: 'laser' }));
+  const { bazaar, account } = await openBazaarWithItems(await createBazaar({ scanMode: 'laser' }));
   const { page } = await openRegister(await openDevice({ bazaar, account }));
   const interruptions = {
     'removing a line': async () => {
@@ -208,7 +208,7 @@ test('resolving a double sale from two devices keeps the other vendor’s line',
   createBazaar,
   openDevice,
 }) => {
-  const { bazaar, account } = await openWithItems(await createBazaar({ scanMode: 'laser' }));
+  const { bazaar, account } = await openBazaarWithItems(await createBazaar({ scanMode: 'laser' }));
   const gym = await openRegister(
     await openDevice({ bazaar, account, settings: { registerName: 'Gym' } }),
   );
@@ -216,12 +216,12 @@ test('resolving a double sale from two devices keeps the other vendor’s line',
   const { page } = mainDoor;
   await gym.setOffline(true);
   await scanCode(page, '0042017');
-  await payExact(page);
+  await payExactAmount(page);
   await expect.poll(() => fetchItemStatus(bazaar, '0042017')).toBe('sold');
   await scanCode(gym.page, '0042017');
   await scanCode(gym.page, '0009001');
   await expect(getCartTotal(gym.page)).toHaveText('2 items€24.50');
-  await payExact(gym.page);
+  await payExactAmount(gym.page);
   await gym.setOffline(false);
   await expect(getVisibleText(gym.page, /^Conflict$/)).toBeVisible();
 

@@ -1,5 +1,5 @@
 import { submitNewAccount } from './support/account';
-import { payExact, scanCode } from './support/checkout';
+import { payExactAmount, scanCode } from './support/checkout';
 import { expect, test } from './support/fixtures';
 import { extractCode } from './support/mail';
 
@@ -30,7 +30,7 @@ test('an invited cashier reads the mail, joins and sells', async ({
   await cashier.page.getByRole('button', { name: 'Join bazaar' }).click();
   await cashier.page.getByRole('button', { name: 'Start selling' }).click();
   await scanCode(cashier.page, item.code);
-  await payExact(cashier.page);
+  await payExactAmount(cashier.page);
 
   await organizer.openDestination('Overview');
   await expect(organizer.page.getByText('€4.50', { exact: true })).toBeVisible();

@@ -4,6 +4,11 @@ import { configure } from '@testing-library/react-native';
 // The default of 1 s is shorter than one render of the whole app on a loaded machine.
 configure({ asyncUtilTimeout: 15_000 });
 
+// The app updates on real responses and timers, which no `act` call can enclose.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 // React's development build captures a stack for each element, and Jest sets a depth of 100.
 Error.stackTraceLimit = 15;
 

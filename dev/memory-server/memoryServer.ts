@@ -1,7 +1,6 @@
-import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 
-import { listenOnLoopback, LOOPBACK_HOST } from '../stack/ports';
+import { closeHttpServer, listenOnLoopback, LOOPBACK_HOST } from '../stack/ports';
 import { createFaults, type FaultSwitches } from './faults';
 import { createRecords, type Records } from './records';
 import { matchRoute, routeRequest } from './routing';
@@ -66,8 +65,7 @@ export async function startMemoryServer(): Promise<MemoryServer> {
     getRequests: (route) => requests.filter((request) => matchRoute(route, request)),
     stop: async (): Promise<void> => {
       closeSockets();
-      server.close().closeAllConnections();
-      await once(server, 'close');
+      await closeHttpServer(server);
     },
   };
 }

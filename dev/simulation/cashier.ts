@@ -1,4 +1,5 @@
 import { findLocalSale } from '../../src/sync/localSales';
+import { sumLinePrices } from '../../src/utils/amount';
 import { createDeferred } from '../testing/deferred';
 import type { Basket } from './baskets';
 import type { SimulatedPhone } from './SimulatedPhone';
@@ -86,7 +87,7 @@ export async function sellBasket(
   if (!lines) {
     return false;
   }
-  const totalCents = lines.reduce((sum, line) => sum + line.priceCents, 0);
+  const totalCents = sumLinePrices(lines);
   const saleId = killPoint
     ? await killDuringPayment(phone, totalCents, killPoint)
     : await completeSaleWithRetry(phone, totalCents);

@@ -109,13 +109,20 @@ export async function settleBazaar(
     return isFinal;
   }
 
-  // The timeout restarts whenever a queue changes, because a resync uploads every sale again.
-  let isFinal = false;
-  do {
+  /** Returns whether the settlements are final, or `false` as soon as a queue has changed. */
+  async function waitForProgress(): Promise<boolean> {
     const queueLengths = formatQueueLengths(context.phones);
+    let isFinal = false;
     await advanceUntil(context.clock, `progress from queue lengths ${queueLengths}`, async () => {
       isFinal = await trySettleBazaar();
       return isFinal || formatQueueLengths(context.phones) !== queueLengths;
     });
-  } while (!isFinal);
+    return isFinal;
+  }
+
+  // Each step has its own timeout, because a resync uploads every sale again.
+  let isSettled = false;
+  while (!isSettled) {
+    isSettled = await waitForProgress();
+  }
 }

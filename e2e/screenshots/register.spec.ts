@@ -2,7 +2,7 @@ import {
   clickButton,
   getVisibleText,
   openRegister,
-  payExact,
+  payExactAmount,
   pressKeys,
   scanCode,
 } from '../support/checkout';
@@ -49,7 +49,7 @@ test('laser checkout', async ({ createSample, openDevice, captureScreen, t }) =>
 
   await device.setOffline(true);
   await scanCode(page, '0042016', t);
-  await payExact(page, t);
+  await payExactAmount(page, t);
   await captureScreen(device, 'receipt-offline');
   await scanCode(page, '0042015', t);
   await page.getByText(t('register:line.justAdded')).waitFor();
@@ -174,4 +174,22 @@ test('item lookup', async ({ createSample, openDevice, captureScreen, t }) => {
   await device.presentCode('0042001');
   await page.getByText('0042001').waitFor();
   await captureScreen(device, 'lookup-camera-offline');
+});
+
+test('failed storage write', async ({ createSample, openDevice, captureScreen, t }) => {
+  const { bazaar, cashier } = await createSample({ scanMode: 'laser' });
+  const device = await openRegister(await openDevice({ bazaar, account: cashier }), t);
+  const { page } = device;
+  await scanCode(page, '0042001', t);
+  await clickButton(page, t('register:payCash'));
+  await page.getByRole('radio', { name: t('register:payment.exact') }).click();
+
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('The storage quota is exceeded');
+    };
+  });
+  await clickButton(page, t('register:payment.complete'));
+  await page.getByText(t('register:payment.storageFailed')).waitFor();
+  await captureScreen(device, 'payment-storage-error');
 });

@@ -1,5 +1,11 @@
 import { withdrawItem } from '../../src/api/generated';
-import { clickButton, getVisibleText, payExact, pressKeys, scanCode } from '../support/checkout';
+import {
+  clickButton,
+  getVisibleText,
+  payExactAmount,
+  pressKeys,
+  scanCode,
+} from '../support/checkout';
 import { test } from '../support/screenshotFixtures';
 
 test('this register’s sales', async ({ createSample, openDevice, captureScreen, t }) => {
@@ -13,11 +19,11 @@ test('this register’s sales', async ({ createSample, openDevice, captureScreen
   await device.openDestination('Register');
   await page.getByText(t('register:empty.title')).waitFor();
   await scanCode(page, '0042001', t);
-  await payExact(page, t);
+  await payExactAmount(page, t);
   await page.getByText(t('status.synced'), { exact: true }).last().waitFor();
   await device.refuseRequests(/^\/sales$/, 422, 'validation_failed');
   await scanCode(page, '0042002', t);
-  await payExact(page, t);
+  await payExactAmount(page, t);
   await clickButton(page, t('register:receipt.next'));
   await device.openDestination('Sales');
   await page.getByText(t('sales:rejected.title')).waitFor();
@@ -59,7 +65,11 @@ test('all sales and registers', async ({ createSample, openDevice, captureScreen
 
   await clickButton(page, t('actions.back'));
   await device.delayRequests(/^\/sales\//);
-  await clickButton(page, new RegExp(t('status.synced')));
+  await page
+    .getByRole('button', { name: t('status.synced') })
+    .filter({ hasNotText: 'Aula' })
+    .first()
+    .click();
   await captureScreen(device, 'detail-loading');
   await clickButton(page, t('actions.back'));
   await device.openDestination('Overview');
@@ -70,6 +80,26 @@ test('all sales and registers', async ({ createSample, openDevice, captureScreen
   await device.setOffline(true);
   await getVisibleText(page, t('states.offline.title')).waitFor();
   await captureScreen(device, 'registers-offline');
+});
+
+test('registers without data', async ({ createSample, openDevice, captureScreen, t }) => {
+  const { bazaar } = await createSample();
+  await bazaar.addRegister({ deviceName: 'Aula' });
+  const device = await openDevice({ bazaar });
+  const { page } = device;
+  await clickButton(page, /Aula/);
+
+  await device.refuseRequests(/\/registers$/);
+  await page.getByRole('button', { name: t('actions.retry') }).waitFor({ timeout: 60_000 });
+  await captureScreen(device, 'registers-error');
+
+  // The organizer's own phone is a register, so only a restored backup has none.
+  await page.route(/\/registers\?/, (route) =>
+    route.fulfill({ json: { data: [], nextCursor: null } }),
+  );
+  await clickButton(page, t('actions.retry'));
+  await page.getByText(t('registers:empty.title')).waitFor();
+  await captureScreen(device, 'registers-empty');
 });
 
 test('conflicts', async ({ createSample, openDevice, captureScreen, t }) => {

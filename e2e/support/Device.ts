@@ -6,6 +6,11 @@ import type { englishMessages } from '../../src/i18n/locales/en';
 
 type DestinationKey = keyof typeof englishMessages.common.destinations;
 
+export interface SafeAreaInsets {
+  top: number;
+  bottom: number;
+}
+
 /** The preview in a browser context of its own, standing for one phone. */
 export class Device {
   private readonly pendingRequests = new Set<Request>();
@@ -53,6 +58,11 @@ export class Device {
     await this.page.evaluate((value) => {
       window.tagtill.setCameraDenied(value);
     }, isDenied);
+  }
+
+  async setSafeAreaInsets(insets: SafeAreaInsets): Promise<void> {
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   }
 
   /** Reports `code` to the open viewfinder. */

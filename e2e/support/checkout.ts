@@ -35,7 +35,7 @@ export async function pressKeys(page: Page, keys: string, t = english): Promise<
 }
 
 /** Completes the sale with three taps, and ends on the receipt. */
-export async function payExact(page: Page, t = english): Promise<void> {
+export async function payExactAmount(page: Page, t = english): Promise<void> {
   await clickButton(page, t('register:payCash'));
   await page.getByRole('radio', { name: t('register:payment.exact') }).click();
   await clickButton(page, t('register:payment.complete'));

@@ -13,6 +13,7 @@ export interface DeviceState {
   /** The selected bazaar. */
   bazaar?: BazaarFixture;
   settings?: Partial<Settings>;
+  fontScale?: number;
 }
 
 /** Returns the browser storage with which the preview starts in `state`. */
@@ -20,9 +21,10 @@ export async function createStorageState(
   { previewUrl, apiUrl }: { previewUrl: string; apiUrl: string },
   state: DeviceState,
 ): Promise<NonNullable<BrowserContextOptions['storageState']>> {
-  const { bazaar, account = bazaar?.organizer, settings } = state;
+  const { bazaar, account = bazaar?.organizer, settings, fontScale = 1 } = state;
   const keyValueStorage = createFakeStorage();
   await keyValueStorage.setItem('preview.apiUrl', apiUrl);
+  await keyValueStorage.setItem('preview.fontScale', String(fontScale));
   if (account) {
     await storeSession(
       { keyValueStorage, tokenStore: createKeyValueTokenStore(keyValueStorage) },

@@ -9,7 +9,7 @@ import { startTestBackend, type TestBackend } from '../../dev/stack/testBackend'
 import type { AccountCreate, BazaarUpdate } from '../../src/api/generated';
 import { i18n } from '../../src/i18n';
 import { collectConsoleProblems } from './consoleProblems';
-import { Device } from './Device';
+import { Device, type SafeAreaInsets } from './Device';
 import { createStorageState, type DeviceState } from './deviceStorage';
 import { takeMail } from './mail';
 
@@ -17,6 +17,9 @@ export { expect };
 
 export interface TestOptions {
   language: 'en' | 'de';
+  /** A value other than 1 needs Playwright's option `isMobile`. */
+  fontScale: number;
+  safeAreaInsets: SafeAreaInsets;
 }
 
 interface DeviceOptions extends DeviceState {
@@ -43,6 +46,8 @@ interface WorkerFixtures {
 
 export const test = baseTest.extend<TestOptions & TestFixtures, WorkerFixtures>({
   language: ['en', { option: true }],
+  fontScale: [1, { option: true }],
+  safeAreaInsets: [{ top: 0, bottom: 0 }, { option: true }],
 
   previewUrl: [
     async ({}, use): Promise<void> => {
@@ -87,14 +92,21 @@ export const test = baseTest.extend<TestOptions & TestFixtures, WorkerFixtures>(
       }),
     ),
 
-  openDevice: async ({ browser, backend: { apiUrl }, previewUrl, consoleProblems, t }, use) => {
+  openDevice: async (
+    { browser, backend: { apiUrl }, previewUrl, consoleProblems, t, fontScale, safeAreaInsets },
+    use,
+  ) => {
     const contexts: BrowserContext[] = [];
     await use(async ({ onBeforeLoad, ...state } = {}) => {
-      const storageState = await createStorageState({ previewUrl, apiUrl }, state);
+      const storageState = await createStorageState(
+        { previewUrl, apiUrl },
+        { ...state, fontScale },
+      );
       const context = await browser.newContext({ storageState });
       contexts.push(context);
       collectConsoleProblems(context, consoleProblems);
       const device = new Device(await context.newPage(), apiUrl, t);
+      await device.setSafeAreaInsets(safeAreaInsets);
       await onBeforeLoad?.(device);
       await device.page.goto(previewUrl);
       return device;

@@ -8,16 +8,16 @@ import { test as baseTest } from './fixtures';
 import { captureBothThemes } from './screenCapture';
 
 interface ScreenshotFixtures {
-  /** Writes `screenshots/<scenario file>/<name>.<language>-<theme>.png`. */
+  /** Writes `screenshots/<scenario file>/<name>.<project>-<theme>.png`. */
   captureScreen: typeof captureBothThemes;
   /** Creates a small bazaar, open by default. In German it has long names and large amounts. */
   createSample: (options?: BazaarUpdate & { status?: BazaarStatus }) => Promise<SampleBazaar>;
 }
 
 export const test = baseTest.extend<ScreenshotFixtures>({
-  captureScreen: ({ language }, use, { file }) =>
+  captureScreen: ({}, use, { file, project }) =>
     use((target, name) =>
-      captureBothThemes(target, `${path.basename(file, '.spec.ts')}/${name}.${language}`),
+      captureBothThemes(target, `${path.basename(file, '.spec.ts')}/${name}.${project.name}`),
     ),
 
   createSample: ({ backend, language, locale, timezoneId }, use) =>
