@@ -5,9 +5,14 @@ import { camera } from './camera';
 
 jest.mock('expo-camera', () => ({
   PermissionStatus: jest.requireActual('expo-camera').PermissionStatus,
-  Camera: { getCameraPermissionsAsync: jest.fn() },
+  Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
   CameraView: jest.fn(),
 }));
+jest.mock('./keyValueStorage', () => ({
+  keyValueStorage: jest.requireActual('../../../dev/testing/fakeStorage').createFakeStorage(),
+}));
+
+const repeatableDenial = { status: 'denied', granted: false, canAskAgain: true };
 
 it.each(['granted', 'denied', 'undetermined'])('reads the permission %s', async (expected) => {
   Camera.getCameraPermissionsAsync.mockResolvedValue({
@@ -19,13 +24,19 @@ it.each(['granted', 'denied', 'undetermined'])('reads the permission %s', async 
 });
 
 it('reads an expired one-time grant as undetermined', async () => {
-  Camera.getCameraPermissionsAsync.mockResolvedValue({
-    status: 'denied',
-    granted: false,
-    canAskAgain: true,
-  });
+  Camera.requestCameraPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true });
+  await camera.requestPermission();
+  Camera.getCameraPermissionsAsync.mockResolvedValue(repeatableDenial);
 
   expect(await camera.getPermission()).toBe('undetermined');
+});
+
+it('reads a first denial as denied', async () => {
+  Camera.requestCameraPermissionsAsync.mockResolvedValue(repeatableDenial);
+  await camera.requestPermission();
+  Camera.getCameraPermissionsAsync.mockResolvedValue(repeatableDenial);
+
+  expect(await camera.getPermission()).toBe('denied');
 });
 
 it("reads only Code 128 by default, and so ignores a manufacturer's barcode", () => {

@@ -7,6 +7,9 @@ import {
 import type { ReactElement } from 'react';
 
 import type { Camera, CameraPermission, ViewfinderProps } from '../types';
+import { keyValueStorage } from './keyValueStorage';
+
+const REQUEST_RESULT_KEY = 'cameraPermission';
 
 function convertPermission({ granted, status }: PermissionResponse): CameraPermission {
   if (granted) {
@@ -30,13 +33,21 @@ function Viewfinder(props: ViewfinderProps): ReactElement {
   );
 }
 
-export const camera: Camera = {
-  getPermission: async () => {
-    const response = await ExpoCamera.getCameraPermissionsAsync();
-    // Android reports an expired one-time grant as denied, with `canAskAgain`.
-    return !response.granted && response.canAskAgain ? 'undetermined' : convertPermission(response);
-  },
-  requestPermission: async () =>
-    convertPermission(await ExpoCamera.requestCameraPermissionsAsync()),
-  Viewfinder,
-};
+async function getPermission(): Promise<CameraPermission> {
+  const response = await ExpoCamera.getCameraPermissionsAsync();
+  if (response.granted || !response.canAskAgain) {
+    return convertPermission(response);
+  }
+  // Android gives the same response after a first denial and after a one-time grant has expired.
+  return (await keyValueStorage.getItem(REQUEST_RESULT_KEY)) === 'denied'
+    ? 'denied'
+    : 'undetermined';
+}
+
+async function requestPermission(): Promise<CameraPermission> {
+  const permission = convertPermission(await ExpoCamera.requestCameraPermissionsAsync());
+  await keyValueStorage.setItem(REQUEST_RESULT_KEY, permission);
+  return permission;
+}
+
+export const camera: Camera = { getPermission, requestPermission, Viewfinder };
