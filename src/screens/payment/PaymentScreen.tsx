@@ -88,11 +88,11 @@ export function PaymentScreen({ navigation }: StackScreenProps<'Payment'>): Reac
             isDisabled={sellingBlock !== null || lines.length === 0 || tenderedCents < totalCents}
             onPress={() => void submitSale()}
           />
+          {/* Without a focused field, the scanner's Enter key would press a focused button. */}
+          <ScannerField onScan={refuseScan} />
         </>
       }
     >
-      {/* Without a focused field, the scanner's Enter key would press a focused button. */}
-      <ScannerField onScan={refuseScan} />
       <View style={styles.body}>
         <View style={styles.figures}>
           <HeadlineAmount label={t('payment.total')} amount={formatAmount(totalCents)} />
