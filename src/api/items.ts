@@ -28,6 +28,7 @@ import {
 } from './generated';
 import { usePagedQuery } from './pagedQuery';
 import { fetchAllPages, MAX_PAGE_SIZE } from './pagination';
+import { shouldRetryWrite } from './queryClient';
 import { getBazaarQueryKey } from './queryKeys';
 
 export interface ItemListFilter {
@@ -103,6 +104,8 @@ export function useCreateItems(): UseMutationResult<
     mutationFn: async ({ bazaarId, items }) =>
       (await createItems({ client, path: { bazaarId }, body: { items } })).data.data,
     onSuccess: useCacheVendorItems(),
+    // Omits the retry toast, which the entry queue would repeat on every screen during an outage.
+    retry: shouldRetryWrite,
   });
 }
 

@@ -17,6 +17,10 @@ interface QueryClientOptions {
   onWriteRetrying: () => void;
 }
 
+export function shouldRetryWrite(failureCount: number, error: unknown): boolean {
+  return failureCount < WRITE_RETRY_COUNT && isServerUnreachable(error);
+}
+
 export function createQueryClient(options: QueryClientOptions): QueryClient {
   const queryClient: QueryClient = new QueryClient({
     defaultOptions: {
@@ -30,7 +34,7 @@ export function createQueryClient(options: QueryClientOptions): QueryClient {
         networkMode: 'always',
         gcTime: 0,
         retry: (failureCount, error): boolean => {
-          const shouldRetry = failureCount < WRITE_RETRY_COUNT && isServerUnreachable(error);
+          const shouldRetry = shouldRetryWrite(failureCount, error);
           if (shouldRetry && failureCount === 0) {
             options.onWriteRetrying();
           }

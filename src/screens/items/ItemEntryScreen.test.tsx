@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { setOffline } from '../../../dev/testing/checkout';
 import { createDeferred } from '../../../dev/testing/deferred';
+import { createFakeClock } from '../../../dev/testing/fakeClock';
 import { renderVendorDetail, seedIntake } from '../../../dev/testing/intake';
 import {
   fillField,
@@ -97,6 +98,23 @@ describe('Batch entry', () => {
     await setOffline(services, false);
 
     await waitFor(() => expect(getSavedDescriptions()).toEqual(['Hat', 'Scarf']));
+  });
+
+  it('retries the upload by itself after a transient error', async () => {
+    const clock = createFakeClock();
+    getServer().refuseCalls(BATCH_ROUTE, 429, 'rate_limited');
+    const services = await renderItemEntry();
+    await enterItem('Hat');
+    await screen.findByText('1 item is not saved yet');
+    await restartApp({ ...services, clock });
+    await waitFor(() => expect(getServer().getRequests(BATCH_ROUTE)).toHaveLength(2));
+
+    getServer().clearFaults();
+
+    await waitFor(() => {
+      clock.advanceTime(5000);
+      expect(getSavedDescriptions()).toEqual(['Hat']);
+    });
   });
 
   it('warns before signing out with an unsaved item', async () => {
