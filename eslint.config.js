@@ -104,6 +104,6 @@ module.exports = defineConfig(
   },
   {
     files: ['dev/jest/*.js'],
-    languageOptions: { globals: { jest: 'readonly' } },
+    languageOptions: { globals: { beforeEach: 'readonly', jest: 'readonly' } },
   },
 );
