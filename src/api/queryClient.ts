@@ -17,7 +17,7 @@ interface QueryClientOptions {
   onWriteRetrying: () => void;
 }
 
-export function shouldRetryWrite(failureCount: number, error: unknown): boolean {
+export function shouldRetryWrite(failureCount: number, error: Error): boolean {
   return failureCount < WRITE_RETRY_COUNT && isServerUnreachable(error);
 }
 
