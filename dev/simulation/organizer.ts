@@ -76,10 +76,6 @@ async function tryFinalizeSettlements(bazaar: BazaarFixture): Promise<boolean> {
   }
 }
 
-function formatQueueLengths(phones: SimulatedPhone[]): string {
-  return phones.map(({ state }) => state.queue.length).join();
-}
-
 /**
  * Finalizes at the first moment that the server allows, while the offline registers reconnect one
  * by one. If the server allowed it while a phone still held a sale, that sale would be missing.
@@ -109,20 +105,5 @@ export async function settleBazaar(
     return isFinal;
   }
 
-  /** Returns whether the settlements are final, or `false` as soon as a queue has changed. */
-  async function waitForProgress(): Promise<boolean> {
-    const queueLengths = formatQueueLengths(context.phones);
-    let isFinal = false;
-    await advanceUntil(context.clock, `progress from queue lengths ${queueLengths}`, async () => {
-      isFinal = await trySettleBazaar();
-      return isFinal || formatQueueLengths(context.phones) !== queueLengths;
-    });
-    return isFinal;
-  }
-
-  // Each step has its own timeout, because a resync uploads every sale again.
-  let isSettled = false;
-  while (!isSettled) {
-    isSettled = await waitForProgress();
-  }
+  await advanceUntil(context.clock, 'final settlements', trySettleBazaar);
 }
