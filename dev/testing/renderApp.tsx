@@ -7,6 +7,7 @@ import {
   userEvent,
   within,
 } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { App } from '../../App';
 import type { Bazaar } from '../../src/api/generated';
@@ -67,8 +68,7 @@ export async function renderApp(
   return { services, user: userEvent.setup() };
 }
 
-/** Matches the role of a tab on Android and on iOS. */
-export const TAB_ROLE = /^(tab|button)$/;
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export async function findTabBar(): Promise<ReturnType<typeof within>> {
   return within(await screen.findByTestId('tab-bar'));
