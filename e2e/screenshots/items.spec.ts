@@ -44,6 +44,8 @@ test('batch entry', async ({ createBazaar, openDevice, createSteps, t }) => {
   await captureState('entry-limit', t('items:entry.limitTitle'));
   await goBack();
   await captureState('list-unsaved', t('items:entry.openUnsaved'));
+  await device.openDestination('Overview');
+  await captureState('dashboard-unsaved', t('items:entry.openUnsaved'));
 });
 
 test('full list', async ({ createSample, openDevice, createSteps, t }) => {

@@ -29,4 +29,8 @@ test('vendor links', async ({ createSample, openDevice, createSteps, t }) => {
   await device.setOffline(true);
   await pressButton(t('vendors:detail.link'));
   await captureState('vendor-link-offline', t('states.onlineNeeded.title'));
+  await device.refuseRequests(/\/portal-link$/, 403, 'forbidden');
+  await device.setOffline(false);
+  await pressButton(t('actions.retry'));
+  await captureState('vendor-link-wrong-role', t('states.wrongRole.title'));
 });
