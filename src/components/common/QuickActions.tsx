@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useFontScale } from '../../hooks/useFontScale';
 import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { createStylesHook, useTheme, type Tone } from '../../theme';
 import type { Action } from './AppButton';
@@ -27,7 +28,8 @@ interface QuickActionsProps {
 export function QuickActions({ actions, layout = 'line' }: QuickActionsProps): ReactElement {
   const { spacing } = useTheme();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isCompact = useIsCompactWidth();
   const lineWidth = width - 2 * spacing.page + spacing.sm;
   const canFitThreeColumns = lineWidth >= 3 * MIN_GRID_COLUMN_WIDTH * fontScale;
